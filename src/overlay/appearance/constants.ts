@@ -1,0 +1,10 @@
+/** How far a glow or shadow may extend outside a component's layout box, in dp. */
+export const GLOW_MARGIN = 8;
+
+/** The side of the square coordinate system of keys, thumbs, motifs and backdrops. */
+export const BOX_SIZE = 100;
+
+export const SURFACE_BOX = { width: 256, height: 480 } as const;
+
+export const MIN_GLYPH_CONTRAST = 3;
+export const MIN_TEXT_CONTRAST = 4.5;
