@@ -3,7 +3,7 @@ import { colord } from 'colord';
 import { BLACK, getContrast, getLuminance, mixColors, setAlpha, WHITE } from './color';
 import { MIN_GLYPH_CONTRAST } from './constants';
 import { getPaintColors, mapPaintColors } from './drawing/paint';
-import type { Appearance, Paint } from './types';
+import type { Appearance, KeyAppearance, Paint } from './types';
 
 /** The luminance at which white and black have the same contrast. */
 const MIDDLE_LUMINANCE = 0.18;
@@ -41,15 +41,22 @@ function resolveGlyphContrast(preferredColor: string, paint: Paint) {
   };
 }
 
+function enforceKeyContrast(key: KeyAppearance): KeyAppearance {
+  const { glyphColor, paint } = resolveGlyphContrast(key.glyph.color, key.plate?.fill ?? key.fill);
+  const glyph = { ...key.glyph, color: glyphColor };
+  return key.plate
+    ? { ...key, glyph, plate: { ...key.plate, fill: paint } }
+    : { ...key, glyph, fill: paint };
+}
+
 /** Guarantees MIN_GLYPH_CONTRAST between each glyph and every color of the paint below it. */
 export function enforceGlyphContrast(appearance: Appearance): Appearance {
   const { key, bar } = appearance;
-  const keyFill = resolveGlyphContrast(key.glyph.color, key.fill);
   const barTrack = resolveGlyphContrast(bar.trackGlyphColor, bar.track);
   const barFill = resolveGlyphContrast(bar.fillGlyphColor, bar.fill);
   return {
     ...appearance,
-    key: { ...key, fill: keyFill.paint, glyph: { ...key.glyph, color: keyFill.glyphColor } },
+    key: enforceKeyContrast(key),
     bar: {
       ...bar,
       track: barTrack.paint,

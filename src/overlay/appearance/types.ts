@@ -62,6 +62,8 @@ export interface KeyAppearance {
   fill: Paint;
   border?: Border;
   glow?: Glow;
+  /** A shape between the fill and the glyph. If present, it is the glyph's background. */
+  plate?: { path: string; fill: Paint };
   /** Drawn over the fill and clipped to the shape. `getOutline` returns the inset shape. */
   decoration?: (getOutline: (inset: number) => string) => Layer[];
   glyph: KeyGlyph;

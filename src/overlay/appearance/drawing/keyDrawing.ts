@@ -35,7 +35,11 @@ export function createKeyDrawing(key: KeyAppearance, size: number, roundness: nu
   const glowLayers = key.glow ? createGlowLayers(outline, key.glow, unitsPerDp) : [];
   const strokeWidth = (key.border?.width ?? 0) * unitsPerDp;
   return {
-    background: [...glowLayers, { path: outline, fill: key.fill }],
+    background: [
+      ...glowLayers,
+      { path: outline, fill: key.fill },
+      ...(key.plate ? [key.plate] : []),
+    ],
     clipPath: outline,
     decoration: key.decoration?.(getOutline),
     foreground: key.border && [

@@ -73,3 +73,75 @@ export function createPolygonPath(points: readonly Point[], rounding = 0): strin
   });
   return `M${corners.join('L')}Z`;
 }
+
+/** A star, or with equal radii a regular polygon of `2 * tipCount` sides. The first tip is on top. */
+export function getStarPoints(center: Point, radii: Point, tipCount: number, angle = 0): Point[] {
+  return createRange(tipCount * 2).map((index) =>
+    getPolarPoint(center, index % 2 === 0 ? radii[0] : radii[1], angle + (index * 180) / tipCount),
+  );
+}
+
+export function createHexagonPath(center: Point, radius: number, angle = 0, rounding = 0): string {
+  return createPolygonPath(getStarPoints(center, [radius, radius], 3, angle), rounding);
+}
+
+export function createSparklePath(x: number, y: number, radius: number): string {
+  const tips = createRange(5).map((index) => getPolarPoint([x, y], radius, index * 90));
+  const sides = tips.slice(1).map(([tipX, tipY]) => formatPath`Q${x} ${y} ${tipX} ${tipY}`);
+  return `${formatPath`M${x} ${y - radius}`}${sides.join('')}Z`;
+}
+
+export function createDotsPath(dots: readonly (readonly [x: number, y: number, radius: number])[]) {
+  return dots.map(([x, y, radius]) => createCirclePath(x, y, radius)).join('');
+}
+
+export function createGridPath(width: number, height: number, spacing: number): string {
+  const columns = createRange(width / spacing + 1).map(
+    (index) => formatPath`M${index * spacing} 0V${height}`,
+  );
+  const rows = createRange(height / spacing + 1).map(
+    (index) => formatPath`M0 ${index * spacing}H${width}`,
+  );
+  return [...columns, ...rows].join('');
+}
+
+/** The area of `rect` below a wave that oscillates around its top edge. */
+export function createWavePath(rect: Rect, wavelength: number, amplitude: number): string {
+  const halfWaves = createRange(Math.ceil((2 * rect.width) / wavelength)).map((index) => {
+    const controlY = (index % 2 === 0 ? -2 : 2) * amplitude;
+    return formatPath`q${wavelength / 4} ${controlY} ${wavelength / 2} 0`;
+  });
+  const start = formatPath`M${rect.x} ${rect.y}`;
+  return start + halfWaves.join('') + formatPath`v${rect.height}H${rect.x}Z`;
+}
+
+/** Spreads `count` points evenly but irregularly, with the R2 low-discrepancy sequence. */
+export function getScatteredPoints(width: number, height: number, count: number): Point[] {
+  return createRange(count).map((index) => [
+    ((0.3 + index * 0.7548777) % 1) * width,
+    ((0.1 + index * 0.5698403) % 1) * height,
+  ]);
+}
+
+export function createStarFieldPath(width: number, height: number, count: number, radius: number) {
+  return getScatteredPoints(width, height, count)
+    .map(([x, y], index) => createCirclePath(x, y, radius * (index % 3 === 0 ? 1 : 0.55)))
+    .join('');
+}
+
+export function createPinePath(x: number, baseY: number, height: number): string {
+  const rightSide: Point[] = [
+    [0.16, 0.7],
+    [0.08, 0.7],
+    [0.25, 0.42],
+    [0.14, 0.42],
+    [0.33, 0.12],
+    [0.04, 0.12],
+    [0.04, 0],
+  ];
+  const leftSide = rightSide.map(([offsetX, offsetY]): Point => [-offsetX, offsetY]).reverse();
+  const outline: Point[] = [[0, 1], ...rightSide, ...leftSide];
+  return createPolygonPath(
+    outline.map(([offsetX, offsetY]) => [x + offsetX * height, baseY - offsetY * height]),
+  );
+}
