@@ -1,8 +1,7 @@
 /** Writes the launcher and splash images to assets/. Run: npx tsx dev/scripts/generateIcons.ts */
 import { chromium } from '@playwright/test';
-import path from 'node:path';
 
-const OUTPUT_DIRECTORY = path.resolve('assets');
+const OUTPUT_DIRECTORY = 'assets';
 
 /** Android's adaptive icon canvas is 108 units; a launcher shows the central 72. */
 const FULL_VIEW_BOX = '0 0 108 108';
@@ -88,7 +87,7 @@ async function generateIcons(): Promise<void> {
       await page.setViewportSize({ width: size, height: size });
       await page.setContent(`<body style="margin: 0">
         <svg viewBox="${viewBox}" style="display: block"><defs>${DEFINITIONS}</defs>${body}</svg>`);
-      await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, fileName), omitBackground: true });
+      await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${fileName}`, omitBackground: true });
     }
   } finally {
     await browser.close();

@@ -24,9 +24,11 @@ function selectGlyphColor(preferredColor: string, paint: Paint): string {
 
 /** Moves `background` toward opaque white or black until `glyphColor` is legible on it. */
 function adjustBackground(background: string, glyphColor: string): string {
+  if (getContrast(glyphColor, background) >= MIN_GLYPH_CONTRAST) return background;
+
   const target = getLuminance(glyphColor) > MIDDLE_LUMINANCE ? BLACK : WHITE;
   const alpha = colord(background).alpha();
-  for (let ratio = 0; ratio < 1; ratio += ADJUSTMENT_STEP) {
+  for (let ratio = ADJUSTMENT_STEP; ratio < 1; ratio += ADJUSTMENT_STEP) {
     const candidate = setAlpha(mixColors(background, target, ratio), alpha + (1 - alpha) * ratio);
     if (getContrast(glyphColor, candidate) >= MIN_GLYPH_CONTRAST) return candidate;
   }

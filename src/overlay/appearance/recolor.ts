@@ -1,10 +1,13 @@
 import { colord } from 'colord';
 
-import { getLuminance, setLuminance } from './color';
+import { getLuminance, raiseLuminance, setLuminance } from './color';
 
 /** Bounds the accent's lightness, so that black and white accents keep their shading. */
 const MIN_LIGHTNESS = 14;
-const MAX_LIGHTNESS = 86;
+const MAX_LIGHTNESS = 76;
+
+/** Above this luminance, a color may become lighter: darkened yellows and greens look muddy. */
+const LIGHT_COLOR_LUMINANCE = 0.36;
 
 /** Hue differences from the accent shrink by this factor, so that the chosen color dominates. */
 const HUE_SPREAD = 0.5;
@@ -12,7 +15,7 @@ const HUE_SPREAD = 0.5;
 export interface ColorMapping {
   /** Follows the custom color's hue, saturation and lightness. For fills. */
   recolor: (color: string) => string;
-  /** Follows its hue and saturation but keeps the luminance. For colors that contrast relies on. */
+  /** Follows its hue and saturation only, so that dark colors stay dark and light ones light. */
   shiftHue: (color: string) => string;
 }
 
@@ -52,6 +55,10 @@ export function createColorMapping(
       const hsl = mapHsl(color);
       return colord({ ...hsl, l: mapLightness(hsl.l, source.l, targetLightness) }).toHex();
     },
-    shiftHue: (color) => setLuminance(colord(mapHsl(color)).toHex(), getLuminance(color)),
+    shiftHue: (color) => {
+      const luminance = getLuminance(color);
+      const adjustLuminance = luminance > LIGHT_COLOR_LUMINANCE ? raiseLuminance : setLuminance;
+      return adjustLuminance(colord(mapHsl(color)).toHex(), luminance);
+    },
   };
 }

@@ -15,7 +15,7 @@ export type Gradient =
 /** A #RRGGBB or #RRGGBBAA color, or a gradient of such colors. */
 export type Paint = string | Gradient;
 
-/** One SVG path. A drawing is a list of layers, painted in order. */
+/** One SVG path. Layers are painted in list order. */
 export interface Layer {
   path: string;
   fill?: Paint;
@@ -24,6 +24,14 @@ export interface Layer {
   strokeCap?: 'round' | 'square';
   opacity?: number;
   transform?: string;
+}
+
+export interface Drawing {
+  background: Layer[];
+  clipPath?: string;
+  /** Drawn between the background and the foreground, and clipped to `clipPath`. */
+  decoration?: Layer[];
+  foreground?: Layer[];
 }
 
 export interface Border {
@@ -107,7 +115,9 @@ export interface BarAppearance {
   trackDecoration?: (frame: BarFrame) => Layer[];
   fillDecoration?: (frame: BarFrame) => Layer[];
   thumb?: BarThumb;
-  /** For a segmented bar: the fill ends on a boundary between these equal segments. */
+  /** The positions of ratio 0 and ratio 1. By default, they are the two ends of the bar. */
+  getLevelRange?: (frame: BarFrame) => readonly [start: number, end: number];
+  /** For a segmented bar: the number of equal steps in the level range. */
   getSegmentCount?: (frame: BarFrame) => number;
   trackGlyphColor: string;
   fillGlyphColor: string;

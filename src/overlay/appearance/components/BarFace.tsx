@@ -56,7 +56,7 @@ export const BarFace = memo(function BarFace(props: BarFaceProps) {
       <View
         style={[
           styles.clip,
-          { margin: inset, borderRadius: clipRadius },
+          { margin: inset, borderRadius: clipRadius, opacity: ratio > 0 ? 1 : 0 },
           createTranslation(direction, -emptyLength),
         ]}
       >

@@ -7,14 +7,12 @@ import {
   createFillDrawing,
   createTrackDrawing,
   getBarTransform,
+  getGlyphSize,
   getThumbTransform,
 } from '../drawing/barDrawing';
-import type { Drawing } from '../drawing/keyDrawing';
-import type { BarAppearance, BarDirection, BarFrame, BarThumb, Paint } from '../types';
+import type { BarAppearance, BarDirection, BarFrame, BarThumb, Drawing, Paint } from '../types';
 import { Canvas } from './Canvas';
 import { PaintCycle } from './PaintCycle';
-
-const GLYPH_SIZE_RATIO = 0.54;
 
 /** A transform that moves a view `distance` dp toward the full end of the bar. */
 export function createTranslation(direction: BarDirection, distance: number) {
@@ -36,12 +34,12 @@ function BarCanvas({ drawing, frame, direction }: BarPartProps & { drawing: Draw
   return <Canvas drawing={drawing} width={width} height={height} transform={transform} />;
 }
 
-function BarGlyph({ frame, direction, icon, color }: BarPartProps & { color: string }) {
+function BarGlyph({ bar, frame, direction, icon, color }: BarPartProps & { color: string }) {
   if (!icon || frame.glyphLength === 0) return null;
   const translation = createTranslation(direction, (frame.glyphLength - frame.length) / 2);
   return (
     <View style={[StyleSheet.absoluteFill, styles.centered, translation]}>
-      <Icon name={icon} size={frame.thickness * GLYPH_SIZE_RATIO} color={color} />
+      <Icon name={icon} size={getGlyphSize(bar, frame)} color={color} />
     </View>
   );
 }

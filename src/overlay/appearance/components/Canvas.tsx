@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { GLOW_MARGIN } from '../constants';
-import type { Drawing } from '../drawing/keyDrawing';
 import { formatPath } from '../drawing/paths';
+import type { Drawing } from '../types';
 import { LayerGroup } from './LayerGroup';
 
 interface CanvasProps {

@@ -2,8 +2,7 @@ import { colord } from 'colord';
 import { useId } from 'react';
 import { ClipPath, Defs, G, LinearGradient, Path, RadialGradient, Stop } from 'react-native-svg';
 
-import type { Drawing } from '../drawing/keyDrawing';
-import type { Gradient, Layer, Paint } from '../types';
+import type { Drawing, Gradient, Layer, Paint } from '../types';
 
 function renderGradient(gradient: Gradient, id: string) {
   // react-native-svg ignores the alpha of `stopColor` on Android.

@@ -1,7 +1,6 @@
 import { BOX_SIZE } from '../constants';
-import type { BarAppearance, BarDirection, BarFrame, BarThumb, Layer } from '../types';
+import type { BarAppearance, BarDirection, BarFrame, BarThumb, Drawing, Layer } from '../types';
 import { createGlowLayers } from './glow';
-import type { Drawing } from './keyDrawing';
 import { createRectPath, formatPath, getInsetRect } from './paths';
 
 /** The thickness, in dp, at which borders and glows have their nominal size. */
@@ -27,6 +26,12 @@ function createBorderLayers(bar: BarAppearance, frame: BarFrame): Layer[] {
 
 export function getFillInset(bar: BarAppearance, frame: BarFrame): number {
   return (bar.fillInsetRatio ?? 0) * frame.thickness;
+}
+
+/** The glyph shrinks if needed to fit inside an inset fill. */
+export function getGlyphSize(bar: BarAppearance, frame: BarFrame): number {
+  const fillThickness = frame.thickness - 2 * getFillInset(bar, frame);
+  return Math.min(frame.thickness * 0.54, fillThickness * 0.68);
 }
 
 export function createTrackDrawing(bar: BarAppearance, frame: BarFrame): Drawing {
@@ -65,17 +70,19 @@ export function getThumbTransform(thumb: BarThumb, direction: BarDirection): str
   return thumb.isUpright ? undefined : getBarTransform(direction, BOX_SIZE);
 }
 
+/** Rounds `ratio` to whole segments. Any ratio above 0 keeps at least one. */
+function quantizeRatio(ratio: number, segmentCount: number): number {
+  return ratio === 0 ? 0 : Math.max(1, Math.round(ratio * segmentCount)) / segmentCount;
+}
+
 /** The distance from the origin to the end of the fill, in dp. */
 export function getFillLength(bar: BarAppearance, frame: BarFrame, ratio: number): number {
-  if (ratio <= 0) return 0;
-  const clampedRatio = Math.min(1, ratio);
-  if (bar.getSegmentCount) {
-    const segmentCount = bar.getSegmentCount(frame);
-    const filledCount = Math.max(1, Math.round(clampedRatio * segmentCount));
-    return frame.glyphLength + ((frame.length - frame.glyphLength) * filledCount) / segmentCount;
-  }
   const inset = getFillInset(bar, frame);
-  return inset + clampedRatio * (frame.length - 2 * inset);
+  const [start, end] = bar.getLevelRange?.(frame) ?? [inset, frame.length - inset];
+  const clampedRatio = Math.min(1, Math.max(0, ratio));
+  const segmentCount = bar.getSegmentCount?.(frame);
+  const level = segmentCount ? quantizeRatio(clampedRatio, segmentCount) : clampedRatio;
+  return start + level * (end - start);
 }
 
 /** The distance from the origin to the thumb's center, or null if it would cover the glyph. */

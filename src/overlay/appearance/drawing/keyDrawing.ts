@@ -1,5 +1,5 @@
 import { BOX_SIZE } from '../constants';
-import type { KeyAppearance, KeyGlyph, Layer } from '../types';
+import type { Drawing, KeyAppearance, KeyGlyph, Layer } from '../types';
 import { createGlowLayers } from './glow';
 import { formatPath } from './paths';
 
@@ -10,23 +10,17 @@ const REFERENCE_SIZE = 48;
 const ROUND_GLYPH_PATHS: Partial<Record<string, string>> = {
   add: 'M32 50H68M50 32V68',
   remove: 'M32 50H68',
-  power: 'M50 30V48M38 37.6A18 18 0 1 0 62 37.6',
+  power: 'M50 30V48M36.5 37.6A19 19 0 1 0 63.5 37.6',
 };
+
+/** A wider stroke would close the gaps of the power glyph. */
+const MAX_POWER_STROKE_WIDTH = 7.5;
 
 const SQUARE_GLYPH_PATHS: Partial<Record<string, string>> = {
   add: 'M34 50H66M50 34V66',
   remove: 'M34 50H66',
-  power: 'M50 31V49M37 39H33V62H39V68H61V62H67V39H63',
+  power: 'M50 29V48M37 37v1M63 37v1M30 45V57M70 45V57M37 64v1M63 64v1M44 71H56',
 };
-
-export interface Drawing {
-  /** Drawn first, without clipping. */
-  background: Layer[];
-  clipPath?: string;
-  /** Clipped to `clipPath`. */
-  decoration?: Layer[];
-  foreground?: Layer[];
-}
 
 export function createKeyDrawing(key: KeyAppearance, size: number, roundness: number): Drawing {
   const unitsPerDp = BOX_SIZE / Math.max(size, REFERENCE_SIZE);
@@ -53,7 +47,9 @@ export function createGlyphLayers(glyph: KeyGlyph, iconName: string): Layer[] | 
   const path = (glyph.isSquare ? SQUARE_GLYPH_PATHS : ROUND_GLYPH_PATHS)[iconName];
   if (path === undefined) return null;
 
-  const { scale = 1, offsetY = 0, strokeWidth } = glyph;
+  const { scale = 1, offsetY = 0 } = glyph;
+  const maxStrokeWidth = iconName === 'power' ? MAX_POWER_STROKE_WIDTH : Infinity;
+  const strokeWidth = Math.min(glyph.strokeWidth, maxStrokeWidth);
   const origin = (BOX_SIZE / 2) * (1 - scale);
   const createLayer = (stroke: string, extraOffsetY = 0): Layer => ({
     path,

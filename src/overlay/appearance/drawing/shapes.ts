@@ -96,12 +96,12 @@ export function createScallopedShape(radius: number): string {
 }
 
 export function createHeartShape(roundness: number, inset: number): string {
-  const tipWidth = roundness * 0.2;
-  const tipY = 97 - tipWidth * 0.7;
+  const tipWidth = roundness * 0.36;
+  const tipY = 97 - tipWidth * 0.6;
   const path = [
     'M50 17C45 9 37 5 28 5C12 5 0 18 0 36',
-    formatPath`C0 60 22 ${tipY - 17} ${50 - tipWidth} ${tipY}`,
-    formatPath`Q50 97 ${50 + tipWidth} ${tipY}C78 ${tipY - 17} 100 60 100 36`,
+    formatPath`C0 58 ${22 - tipWidth * 0.5} ${tipY - 17 + tipWidth * 0.3} ${50 - tipWidth} ${tipY}`,
+    formatPath`Q50 97 ${50 + tipWidth} ${tipY}C${78 + tipWidth * 0.5} ${tipY - 17 + tipWidth * 0.3} 100 58 100 36`,
     'C100 18 88 5 72 5C63 5 55 9 50 17Z',
   ];
   return shrinkPath(path.join(''), inset);

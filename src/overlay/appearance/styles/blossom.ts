@@ -21,7 +21,7 @@ import { createLightSurface } from '../surface';
 import type { Appearance, AppearanceOptions, BarFrame, Layer, Point } from '../types';
 
 const PETAL_PATH = 'M50 96C10 66 18 20 40 6L50 20L60 6C82 20 90 66 50 96Z';
-const BARK_COLOR = '#6B4038';
+const BARK_COLOR = '#96625A';
 
 function createFlower(petalColor: string, centerColor: string): Layer[] {
   return [
@@ -47,20 +47,27 @@ function createStamens(radius: number, color: string): Layer[] {
   ];
 }
 
-/** A branch along the bar, with `motif` on alternating sides. */
+/** A branch along the bar, with `motif` at the tips of twigs on alternating sides. */
 function createBranch(frame: BarFrame, motif: Layer[], sizeRatio: number): Layer[] {
-  const { thickness, glyphLength } = frame;
-  const points = getPatternPositions(frame, 0.68).map((x, index): Point => [
+  const { length, thickness, glyphLength } = frame;
+  const axisY = thickness / 2;
+  const tips = getPatternPositions(frame, 0.6).map((x, index): Point => [
     x,
-    thickness * (index % 2 === 0 ? 0.38 : 0.62),
+    thickness * (index % 2 === 0 ? 0.29 : 0.71),
   ]);
-  const path =
-    formatPath`M${glyphLength} ${thickness / 2}` +
-    points.map(([x, y]) => formatPath`L${x} ${y}`).join('');
+  if (tips.length === 0) return [];
+  const span = length - glyphLength - thickness * 0.3;
+  const bend = thickness * 0.06;
+  const branch = formatPath`M${glyphLength} ${axisY}q${span / 4} ${bend} ${span / 2} 0t${span / 2} 0`;
+  const twigs = tips.map(
+    ([x, y]) =>
+      formatPath`M${x - thickness * 0.3} ${axisY}Q${x - thickness * 0.08} ${axisY} ${x} ${y}`,
+  );
   return [
-    { path, stroke: BARK_COLOR, strokeWidth: thickness * 0.05 },
-    ...points.flatMap((point, index) =>
-      placeMotif(motif, point, thickness * sizeRatio * (index % 3 === 1 ? 0.74 : 1), index * 25),
+    { path: branch, stroke: BARK_COLOR, strokeWidth: thickness * 0.06 },
+    { path: twigs.join(''), stroke: BARK_COLOR, strokeWidth: thickness * 0.03 },
+    ...tips.flatMap((tip, index) =>
+      placeMotif(motif, tip, thickness * sizeRatio * (index % 3 === 1 ? 0.8 : 1), index * 25),
     ),
   ];
 }
@@ -106,12 +113,12 @@ export function createBlossom({ color }: AppearanceOptions): Appearance {
     bar: {
       cornerRatio: 0.5,
       track: shiftHue('#FFF5F8'),
-      fill: createHorizontalGradient(shiftHue('#FFB3CD'), shiftHue('#FF85B0')),
+      fill: createHorizontalGradient(shiftHue('#FFA3C2'), shiftHue('#F970A2')),
       hasRoundedEnd: true,
       border: { paint: shiftHue('#F79BBC'), width: 1 },
       glow,
       trackDecoration: (frame) => createBranch(frame, bud, 0.18),
-      fillDecoration: (frame) => createBranch(frame, flower, 0.62),
+      fillDecoration: (frame) => createBranch(frame, flower, 0.56),
       trackGlyphColor: inkColor,
       fillGlyphColor: inkColor,
     },

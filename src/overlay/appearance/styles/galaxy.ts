@@ -76,7 +76,7 @@ export function createGalaxy({ color }: AppearanceOptions): Appearance {
     bar: {
       cornerRatio: 0.5,
       track: spaceColor,
-      fill: createHorizontalGradient(shiftHue('#2A3FD0'), violetColor, pinkColor),
+      fill: createHorizontalGradient(shiftHue('#2B6BF2'), [0.35, violetColor], [0.8, pinkColor]),
       hasRoundedEnd: true,
       border: { paint: rim, width: 1 },
       glow: { paint: violetColor, opacity: 0.45, radius: 7 },

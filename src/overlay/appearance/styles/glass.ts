@@ -1,4 +1,4 @@
-import { mixColors, raiseLuminance, setAlpha, WHITE } from '../color';
+import { mixColors, raiseLuminance, setAlpha, setLuminance, WHITE } from '../color';
 import { createBoxLayer, createLightLayer, createStripePath } from '../drawing/layers';
 import {
   createDiagonalGradient,
@@ -11,14 +11,14 @@ import { createLightSurface } from '../surface';
 import type { Appearance, AppearanceOptions } from '../types';
 
 export function createGlass({ color }: AppearanceOptions): Appearance {
-  const tintColor = color ? raiseLuminance(color, 0.4) : '#DDF0FF';
+  const tintColor = color ? raiseLuminance(color, 0.4) : '#BFE0FF';
   const inkColor = '#0C1A33';
   const rim = createDiagonalGradient(WHITE, '#FFFFFF40', '#FFFFFF26', '#FFFFFFE6');
   const glow = { paint: '#1B3566', opacity: 0.2, radius: 6, offsetY: 2 };
   return {
     key: {
       shape: createRoundedShape,
-      fill: createDiagonalGradient(setAlpha(tintColor, 0.62), setAlpha(tintColor, 0.5)),
+      fill: createDiagonalGradient(setAlpha(tintColor, 0.7), setAlpha(tintColor, 0.58)),
       border: { paint: rim, width: 1.3 },
       glow,
       decoration: (getOutline) => [
@@ -46,7 +46,7 @@ export function createGlass({ color }: AppearanceOptions): Appearance {
     ],
     bar: {
       cornerRatio: 0.5,
-      track: setAlpha(mixColors(tintColor, '#6F8FBF', 0.4), 0.6),
+      track: setAlpha(setLuminance(color ?? '#3F7AD6', 0.13), 0.72),
       fill: createVerticalGradient('#FFFFFFF2', setAlpha(tintColor, 0.92)),
       fillInsetRatio: 0.1,
       hasRoundedEnd: true,
@@ -55,16 +55,16 @@ export function createGlass({ color }: AppearanceOptions): Appearance {
       trackDecoration: (frame) => [
         {
           path: createStripePath(frame, 0, 0.45),
-          fill: createVerticalGradient('#FFFFFF73', '#FFFFFF0D'),
+          fill: createVerticalGradient('#FFFFFF66', '#FFFFFF00'),
         },
       ],
-      trackGlyphColor: inkColor,
+      trackGlyphColor: WHITE,
       fillGlyphColor: inkColor,
     },
     surface: createLightSurface(
       [
         setAlpha(mixColors(tintColor, WHITE, 0.7), 0.93),
-        setAlpha(mixColors(tintColor, WHITE, 0.4), 0.92),
+        setAlpha(mixColors(tintColor, WHITE, 0.5), 0.93),
       ],
       inkColor,
       {

@@ -64,7 +64,7 @@ export function createHeart({ color }: AppearanceOptions): Appearance {
       track: shiftHue('#FFE3EB'),
       fill: createHorizontalGradient(recolor('#DB1A4F'), recolor('#FF557E')),
       hasRoundedEnd: true,
-      border: { paint: WHITE, width: 1.2 },
+      border: { paint: shiftHue('#FF9DB8'), width: 1 },
       glow,
       trackDecoration: (frame) => createHeartRow(frame, shiftHue('#FFB3C7')),
       fillDecoration: (frame) => createHeartRow(frame, '#FFFFFF59'),

@@ -1,12 +1,18 @@
 import { limitLuminance, WHITE } from '../color';
-import { createAxisLayer, createBoxLayer } from '../drawing/layers';
-import { createCirclePath } from '../drawing/paths';
+import { createBoxLayer } from '../drawing/layers';
+import { createCirclePath, formatPath } from '../drawing/paths';
 import { createRoundedShape } from '../drawing/shapes';
 import { createLightSurface } from '../surface';
 import type { Appearance, AppearanceOptions, BarFrame, Layer } from '../types';
 
-function createLine(frame: BarFrame, color: string, widthRatio: number): Layer[] {
-  return [createAxisLayer(frame, color, Math.max(2, frame.thickness * widthRatio))];
+function getLevelRange({ length, thickness, glyphLength }: BarFrame): [number, number] {
+  return [Math.max(glyphLength + thickness * 0.2, thickness / 2), length - thickness / 2];
+}
+
+function createLine(frame: BarFrame, stroke: string, widthRatio: number): Layer[] {
+  const [start, end] = getLevelRange(frame);
+  const path = formatPath`M${start} ${frame.thickness / 2}H${end}`;
+  return [{ path, stroke, strokeWidth: Math.max(2, frame.thickness * widthRatio) }];
 }
 
 export function createMinimal({ color }: AppearanceOptions): Appearance {
@@ -27,7 +33,7 @@ export function createMinimal({ color }: AppearanceOptions): Appearance {
       cornerRatio: 0.5,
       track: WHITE,
       fill: WHITE,
-      hasRoundedEnd: true,
+      getLevelRange,
       border,
       trackDecoration: (frame) => createLine(frame, '#D9D9DE', 0.06),
       fillDecoration: (frame) => createLine(frame, inkColor, 0.085),

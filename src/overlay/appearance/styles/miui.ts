@@ -51,10 +51,6 @@ export function createMiui({ color }: AppearanceOptions): Appearance {
       glow: BAR_SHADOW,
       trackDecoration: (frame) => createMenuDots(frame, '#9A9AA2'),
       fillDecoration: (frame) => createMenuDots(frame, WHITE),
-      thumb: {
-        alignment: 'inside',
-        layers: [{ path: 'M80 34V66', stroke: WHITE, strokeWidth: 8 }],
-      },
       trackGlyphColor: '#6B6B73',
       fillGlyphColor: WHITE,
     },

@@ -1,10 +1,5 @@
 import { mixColors, raiseLuminance, setAlpha, WHITE } from '../color';
-import {
-  createAxisLayer,
-  createBoxLayer,
-  createLightLayer,
-  createStripePath,
-} from '../drawing/layers';
+import { createBoxLayer, createLightLayer, createStripePath } from '../drawing/layers';
 import { createVerticalGradient } from '../drawing/paint';
 import { createRange, formatPath } from '../drawing/paths';
 import { createRoundedShape } from '../drawing/shapes';
@@ -46,27 +41,24 @@ export function createNeon({ color }: AppearanceOptions): Appearance {
     bar: {
       cornerRatio: 0.5,
       track: '#10061F',
-      fill: '#10061F',
+      fill: createVerticalGradient(lightColor, mixColors(lightColor, WHITE, 0.85), lightColor),
+      fillInsetRatio: 0.16,
+      hasRoundedEnd: true,
       border: { paint: mixColors(tubeColor, WHITE, 0.3), width: 1.6 },
       glow,
-      trackDecoration: (frame) => [createAxisLayer(frame, '#FFFFFF24', frame.thickness * 0.16)],
-      fillDecoration: (frame) => [
+      trackDecoration: (frame) => [
         {
           path: createStripePath(frame, 0, 1),
           fill: createVerticalGradient(
-            setAlpha(lightColor, 0.08),
-            setAlpha(lightColor, 0.36),
-            setAlpha(lightColor, 0.08),
+            setAlpha(tubeColor, 0.3),
+            [0.3, setAlpha(tubeColor, 0)],
+            [0.7, setAlpha(tubeColor, 0)],
+            [1, setAlpha(tubeColor, 0.3)],
           ),
         },
-        ...createTube(
-          createAxisLayer(frame, WHITE, frame.thickness * 0.3).path,
-          lightColor,
-          Math.max(1.6, frame.thickness * 0.17),
-        ),
       ],
       trackGlyphColor: lightColor,
-      fillGlyphColor: WHITE,
+      fillGlyphColor: '#10061F',
     },
     surface: createDarkSurface(['#150828', '#090313'], {
       borderColor: tubeColor,

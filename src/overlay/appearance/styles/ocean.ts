@@ -75,7 +75,7 @@ export function createOcean({ color }: AppearanceOptions): Appearance {
     ],
     bar: {
       cornerRatio: 0.5,
-      track: shiftHue('#F6ECD2'),
+      track: '#F6ECD2',
       fill: createHorizontalGradient(recolor('#083C8A'), recolor('#0A84D0'), recolor('#0C9BD8')),
       border: { paint: shiftHue('#A8ECFF'), width: 1 },
       glow: BAR_SHADOW,

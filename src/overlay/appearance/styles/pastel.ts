@@ -1,4 +1,4 @@
-import { WHITE } from '../color';
+import { limitLuminance, WHITE } from '../color';
 import { createBoxLayer, createPatternPath } from '../drawing/layers';
 import { createDiagonalGradient, createHorizontalGradient } from '../drawing/paint';
 import { createDotsPath, createSparklePath, formatPath } from '../drawing/paths';
@@ -48,7 +48,9 @@ export function createPastel({ color }: AppearanceOptions): Appearance {
     bar: {
       cornerRatio: 0.5,
       track: shiftHue('#FBF6FF'),
-      fill: createHorizontalGradient(...['#FFA6CF', '#CBA8FF', '#8FD3FF'].map(shiftHue)),
+      fill: createHorizontalGradient(
+        ...['#FFA6CF', '#CBA8FF', '#8FD3FF'].map((stop) => limitLuminance(shiftHue(stop), 0.6)),
+      ),
       fillInsetRatio: 0.1,
       hasRoundedEnd: true,
       border: { paint: WHITE, width: 2 },

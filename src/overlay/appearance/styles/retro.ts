@@ -87,6 +87,7 @@ export function createRetro({ color }: AppearanceOptions): Appearance {
       fill: '#1B1917',
       border: { paint: mixColors(caseColor, BLACK, 0.22), width: 2 },
       glow: { paint: inkColor, opacity: 1, radius: 1.5 },
+      getLevelRange: ({ glyphLength, length }) => [glyphLength, length],
       getSegmentCount,
       trackDecoration: (frame) => [{ path: createSegmentsPath(frame, 0, 1), fill: '#38342F' }],
       fillDecoration: (frame) => [
@@ -105,9 +106,9 @@ export function createRetro({ color }: AppearanceOptions): Appearance {
         borderWidth: 2.5,
         maxRadius: 4,
         decoration: [
-          { path: 'M0 464H256V468H0Z', fill: '#F2B134' },
-          { path: 'M0 468H256V472H0Z', fill: '#ED7D31' },
-          { path: 'M0 472H256V480H0Z', fill: '#C2272D' },
+          { path: 'M0 471H256V473.5H0Z', fill: '#F2B134' },
+          { path: 'M0 473.5H256V476H0Z', fill: '#ED7D31' },
+          { path: 'M0 476H256V480H0Z', fill: '#C2272D' },
         ],
       },
     ),

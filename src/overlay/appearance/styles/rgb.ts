@@ -12,7 +12,7 @@ import { createRoundedShape } from '../drawing/shapes';
 import { createDarkSurface } from '../surface';
 import type { Appearance, AppearanceOptions, BarFrame, Layer } from '../types';
 
-/** Five hues around the color wheel, or around `color`, rotated by `phase` thirds of a cycle. */
+/** Six hues around the color wheel, or around `color`, rotated by `phase` thirds of a cycle. */
 function getSpectrum(color: string | null, phase: number): string[] {
   return createRange(6).map((index) => {
     const turn = index / 6 + phase / 3;
@@ -73,10 +73,7 @@ export function createRgb({ color }: AppearanceOptions): Appearance {
     },
     surface: createDarkSurface(['#17171C', '#09090C'], {
       maxRadius: 16,
-      decoration: [
-        { path: 'M0 476H256V480H0Z', fill: strip },
-        { path: 'M0 440H256V476H0Z', fill: strip, opacity: 0.05 },
-      ],
+      decoration: [{ path: 'M0 476H256V480H0Z', fill: strip }],
     }),
     backdrop: [
       createBoxLayer('#0B0B10'),

@@ -50,9 +50,9 @@ function createBarScenery(frame: BarFrame, mapColor: (color: string) => string):
     const hills = [
       {
         path: createWavePath({ x: -20, y: 0, width: 140, height: 150 }, 150, 6),
-        fill: mapColor('#23865A'),
+        fill: '#23865A',
       },
-      { path: createPinePath(28, 4, 46) + createPinePath(70, 12, 36), fill: mapColor('#0F5136') },
+      { path: createPinePath(28, 4, 46) + createPinePath(70, 12, 36), fill: '#0F5136' },
     ];
     return [
       ...clouds,
@@ -67,7 +67,7 @@ function createBarScenery(frame: BarFrame, mapColor: (color: string) => string):
   return [
     ...clouds,
     { path: peaks, fill: mapColor('#27509B') },
-    { path: createWavePath(meadow, thickness * 2.4, thickness * 0.05), fill: mapColor('#2E9A62') },
+    { path: createWavePath(meadow, thickness * 2.4, thickness * 0.05), fill: '#2E9A62' },
   ];
 }
 

@@ -42,8 +42,8 @@ function createFlesh(frame: BarFrame): Layer[] {
   );
   return [
     ...seeds,
-    { path: createStripePath(frame, 0.77, 1), fill: PITH_COLOR },
-    { path: createStripePath(frame, 0.85, 1), fill: RIND_COLOR },
+    { path: createStripePath(frame, 0.81, 1), fill: PITH_COLOR },
+    { path: createStripePath(frame, 0.88, 1), fill: RIND_COLOR },
   ];
 }
 
