@@ -7,4 +7,3 @@ export const BOX_SIZE = 100;
 export const SURFACE_BOX = { width: 256, height: 480 } as const;
 
 export const MIN_GLYPH_CONTRAST = 3;
-export const MIN_TEXT_CONTRAST = 4.5;
