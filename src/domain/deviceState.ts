@@ -13,11 +13,7 @@ export interface Clock {
 }
 
 export type PermissionName =
-  | 'overlay'
-  | 'accessibility'
-  | 'notifications'
-  | 'writeSettings'
-  | 'exactAlarms';
+  'overlay' | 'accessibility' | 'notifications' | 'writeSettings' | 'exactAlarms';
 
 export type Permissions = Record<PermissionName, boolean>;
 

@@ -119,7 +119,8 @@ interface AudioApi {
   onEffectControlChange: ChangeEvent;
 }
 
-export type GlobalAction = 'powerMenu' | 'screenshot' | 'back' | 'home' | 'recents' | 'notifications';
+export type GlobalAction =
+  'powerMenu' | 'screenshot' | 'back' | 'home' | 'recents' | 'notifications';
 export type GlobalActionResult = 'performed' | 'accessibilityRequired' | 'refused';
 export type FlashlightResult = 'on' | 'off' | 'busy' | 'missing';
 export type RingerResult = 'vibrate' | 'normal' | 'refused';
@@ -144,13 +145,7 @@ interface AppApi {
 }
 
 export type CommandName =
-  | 'volUp'
-  | 'volDown'
-  | 'power'
-  | 'lock'
-  | 'override'
-  | 'clearDim'
-  | 'toggleOverlay';
+  'volUp' | 'volDown' | 'power' | 'lock' | 'override' | 'clearDim' | 'toggleOverlay';
 
 export interface Command {
   name: CommandName;

@@ -1,0 +1,37 @@
+import { Text, type TextProps } from 'react-native';
+
+import { useColors } from '../hooks/useColors';
+import { useAppState } from '../hooks/useRuntime';
+import { selectLanguage } from '../store/selectors';
+import type { ColorName } from '../theme/colors';
+import { getTextStyle, type TextVariant } from '../theme/typography';
+
+/** Titles are large already; beyond this factor single words would break across lines. */
+const MAX_TITLE_SCALE = 1.3;
+const TITLE_VARIANTS: TextVariant[] = ['largeTitle', 'title'];
+
+interface AppTextProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  isStrong?: boolean;
+  isCentered?: boolean;
+}
+
+/** The only text component: it owns the font and the writing direction. */
+export function AppText(props: AppTextProps) {
+  const { variant = 'body', color = 'text', isStrong, isCentered, style, ...textProps } = props;
+  const language = useAppState(selectLanguage);
+  const colors = useColors();
+  return (
+    <Text
+      maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? MAX_TITLE_SCALE : undefined}
+      {...textProps}
+      style={[
+        getTextStyle(variant, language, isStrong),
+        { color: colors[color], writingDirection: language === 'ar' ? 'rtl' : 'ltr' },
+        isCentered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,9 @@
+import { useColors } from '../hooks/useColors';
+import { useIsRightToLeft } from '../hooks/useRuntime';
+import { Icon } from './Icon';
+
+/** Points in the reading direction. */
+export function Chevron() {
+  const name = useIsRightToLeft() ? 'chevron-back' : 'chevron-forward';
+  return <Icon name={name} size={18} color={useColors().chevron} />;
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Message } from '../domain/messages';
+import { useRuntime } from '../hooks/useRuntime';
+import { formatMessage } from '../i18n/format';
+import type { Runtime } from '../runtime/runtime';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { SurfaceFace } from './appearance';
+import { OverlayButton } from './OverlayButton';
+import { OverlayText } from './OverlayText';
+import { useAppearance } from './useAppearance';
+
+function getMessageAction({ kind }: Message, { actions, device, popover, volume }: Runtime) {
+  switch (kind) {
+    case 'ruleBound':
+      return { name: 'override', run: volume.overrideRule } as const;
+    case 'accessibilityRequired':
+      return { name: 'enable', run: () => actions.openScreen('Accessibility') } as const;
+    case 'brightnessPermissionRequired':
+      return {
+        name: 'allow',
+        run() {
+          popover.close();
+          device.requestPermission('writeSettings');
+        },
+      } as const;
+    default:
+      return null;
+  }
+}
+
+export function MessageCard({ message, width }: { message: Message; width: number }) {
+  const { t } = useTranslation();
+  const appearance = useAppearance();
+  const action = getMessageAction(message, useRuntime());
+  return (
+    <View testID="overlay-message" role="alert" aria-live="polite" style={{ width }}>
+      <SurfaceFace appearance={appearance} radius={RADII.sheet} style={styles.card}>
+        <OverlayText appearance={appearance} variant="subhead" isCentered>
+          {formatMessage(message, t)}
+        </OverlayText>
+        {action && (
+          <OverlayButton
+            label={t(`messages.${action.name}`)}
+            onPress={action.run}
+            style={[styles.button, { backgroundColor: appearance.surface.controlColor }]}
+          >
+            <OverlayText appearance={appearance} variant="subhead" isStrong isCentered>
+              {t(`messages.${action.name}`)}
+            </OverlayText>
+          </OverlayButton>
+        )}
+      </SurfaceFace>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: 12, gap: SPACING.sm },
+  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: RADII.group },
+});

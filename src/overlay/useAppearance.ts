@@ -1,0 +1,22 @@
+import type { StyleId } from '../domain/styles';
+import { useAppState } from '../hooks/useRuntime';
+import { type Appearance, getAppearance } from './appearance';
+
+export function useStyleAppearance(styleId: StyleId, color: string | null): Appearance {
+  const wallpaperPalette = useAppState((state) => state.wallpaperPalette);
+  return getAppearance(styleId, { color, wallpaperPalette });
+}
+
+/** The appearance that the overlay has now. */
+export function useAppearance(): Appearance {
+  const styleId = useAppState((state) => state.settings.styleId);
+  return useStyleAppearance(
+    styleId,
+    useAppState((state) => state.records.overlayConfig.color),
+  );
+}
+
+/** True while a looping style should animate. Other styles are spared the render. */
+export function useIsAnimating(): boolean {
+  return useAppState((state) => state.isInUse && state.settings.styleId === 'rgb');
+}
