@@ -1,6 +1,3 @@
-import type { PermissionName, VolumeStream } from '../src/domain/deviceState';
-import { clamp } from '../src/domain/math';
-import type { Command, Device } from '../src/services/device';
 import { getIndexKey, readVolume } from './fakes/audioApi';
 import { createFakeClock, flushPromises } from './fakes/clock';
 import { createEmitter } from './fakes/emitter';
@@ -12,6 +9,9 @@ import {
   type PhoneState,
 } from './fakes/phoneState';
 import { createFakeProcess, type FakeProcess } from './fakes/process';
+import type { PermissionName, VolumeStream } from '../src/domain/deviceState';
+import { clamp } from '../src/domain/math';
+import type { Command, Device } from '../src/services/device';
 
 export interface FakePhoneOptions extends PhoneOptions {
   /** A local ISO time without an offset. */

@@ -1,6 +1,5 @@
-const path = require('node:path');
-
 const { AndroidConfig, withDangerousMod } = require('expo/config-plugins');
+const path = require('node:path');
 
 const RELEASE_MANIFEST = {
   manifest: {

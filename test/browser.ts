@@ -1,7 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
-import { createI18n } from '../src/i18n';
 import { buildOptions, NOTES } from './fixtures';
+import { enlargeText } from './layoutAudit';
+import { createI18n } from '../src/i18n';
 
 export { expect };
 
@@ -10,7 +11,7 @@ function getCenter({ x, y, width, height }) {
 }
 
 /** Drives the phone page as a user, and its simulator as the device. */
-function createPhoneDriver(page, language) {
+export function createPhoneDriver(page, language) {
   const t = createI18n().getFixedT(language);
   const simulator = new Proxy(
     {},
@@ -27,6 +28,7 @@ function createPhoneDriver(page, language) {
   const driver = {
     page,
     simulator,
+    language,
     t,
     getByRole,
     getKey: (target) => page.getByTestId(`overlay-button-${target}`),
@@ -90,6 +92,11 @@ function createPhoneDriver(page, language) {
     },
     async getSettledCenter(locator) {
       return getCenter(await driver.getSettledBox(locator));
+    },
+    async enlargeText(fontScale) {
+      await simulator.setFontScale(fontScale);
+      await page.evaluate(enlargeText, fontScale);
+      await page.waitForTimeout(100);
     },
     async enterPin(pin) {
       for (const digit of pin) await driver.pressButton(digit);

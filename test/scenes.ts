@@ -19,11 +19,11 @@ const APP_RULES = [
   buildAppRule({ hide: true }),
 ];
 
-function buildSchedules({ t }) {
-  const [work, commute] =
-    t('common.appName') === 'Azrar' ? ['Work', 'Commute'] : ['العمل', 'الطريق'];
+function buildSchedules({ language }) {
+  const [night, work, commute] =
+    language === 'en' ? ['Night', 'Work', 'Commute'] : ['الليل', 'العمل', 'الطريق'];
   return [
-    buildSchedule({ name: t('scheduleForm.namePlaceholder'), start: '20:30' }),
+    buildSchedule({ name: night, start: '20:30' }),
     buildSchedule({
       id: 'work',
       name: work,
@@ -130,6 +130,10 @@ export const SCENES = {
   },
   'read-failure': async (phone) => {
     await phone.install();
+    const { capabilities } = await phone.simulator.getState();
+    await phone.simulator.setPhoneState({
+      capabilities: { ...capabilities, systemLanguage: phone.language },
+    });
     await phone.simulator.setStorageFaults({ isReadFailing: true });
     await phone.simulator.restartProcess();
     await phone.simulator.setForegroundApp('app.azrar');

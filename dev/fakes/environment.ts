@@ -21,7 +21,9 @@ function parseEntitlement(seed: object, now: number): Entitlement {
     const isIsoTime = field !== 'status' && typeof value === 'string';
     return [field, isIsoTime ? Date.parse(value.endsWith('Z') ? value : `${value}Z`) : value];
   });
-  return parseRecord('entitlement', { verifiedAt: now, ...Object.fromEntries(entries) });
+  const entitlement = parseRecord('entitlement', Object.fromEntries(entries));
+  if (entitlement.status === 'free') return entitlement;
+  return { ...entitlement, verifiedAt: entitlement.verifiedAt ?? now };
 }
 
 export type Environment = ReturnType<typeof createEnvironment>;

@@ -1,3 +1,4 @@
+import { AZRAR_PACKAGE, INSTALLED_APPS } from './installedApps';
 import type {
   Brightness,
   Capabilities,
@@ -14,7 +15,6 @@ import type {
   WindowFrame,
   WindowId,
 } from '../../src/services/device';
-import { AZRAR_PACKAGE, INSTALLED_APPS } from './installedApps';
 
 export interface PhoneOptions {
   maxIndex?: number;

@@ -1,6 +1,6 @@
-import type { Device, GlobalAction, GlobalActionResult } from '../../src/services/device';
 import { AZRAR_PACKAGE, createIconUri, GAME_PACKAGE, VIDEO_PACKAGE } from './installedApps';
 import type { PhoneState } from './phoneState';
+import type { Device, GlobalAction, GlobalActionResult } from '../../src/services/device';
 
 const WALLPAPER_PALETTE = { accent: '#4F6BC4', container: '#DBE1FF', onContainer: '#00174B' };
 

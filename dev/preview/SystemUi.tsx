@@ -97,6 +97,18 @@ function Toast({ items, prefix = '' }: { items: string[]; prefix?: string }) {
   );
 }
 
+function StatusBarContent({ phone }: { phone: FakePhone }) {
+  const time = usePhoneState(phone, () =>
+    new Date(phone.clock.read().now).toISOString().slice(11, 16),
+  );
+  return (
+    <>
+      {time}
+      <i className="battery" />
+    </>
+  );
+}
+
 /** The parts of Android that are drawn above the overlay windows. */
 export function SystemUi({ phone }: { phone: FakePhone }) {
   const [isShadeOpen, setIsShadeOpen] = useState(false);
@@ -127,7 +139,7 @@ export function SystemUi({ phone }: { phone: FakePhone }) {
         aria-label="Status bar"
         onClick={() => setIsShadeOpen(!isShadeOpen)}
       >
-        {isFullScreen ? '' : '▾'}
+        {!isFullScreen && <StatusBarContent phone={phone} />}
       </button>
       <button className="bar navigation" aria-label="Launcher" onClick={openLauncher} />
     </>

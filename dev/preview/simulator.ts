@@ -1,15 +1,7 @@
 import { flushSync } from 'react-dom';
+import { Dimensions } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
-import type { PermissionName, VolumeStream } from '../../src/domain/deviceState';
-import type { RecordName } from '../../src/domain/records';
-import type { RewardOutcome } from '../../src/services/ads';
-import type { Command } from '../../src/services/device';
-import { loadRecord } from '../../src/store/persistence';
-import type { BillingMode } from '../billing.fake';
-import { flushPromises } from '../fakes/clock';
-import type { PhoneState } from '../fakes/phoneState';
-import type { FakeStorage } from '../fakes/storage';
 import {
   createInstallation,
   getViewportDisplay,
@@ -20,6 +12,15 @@ import {
   startSession,
   stopSession,
 } from './session';
+import type { PermissionName, VolumeStream } from '../../src/domain/deviceState';
+import type { RecordName } from '../../src/domain/records';
+import type { RewardOutcome } from '../../src/services/ads';
+import type { Command } from '../../src/services/device';
+import { loadRecord } from '../../src/store/persistence';
+import type { BillingMode } from '../billing.fake';
+import { flushPromises } from '../fakes/clock';
+import type { PhoneState } from '../fakes/phoneState';
+import type { FakeStorage } from '../fakes/storage';
 
 export type Simulator = ReturnType<typeof createSimulator>;
 
@@ -36,6 +37,9 @@ export function createSimulator() {
     await flushPromises();
   }
 
+  // react-native-web always reports a font scale of 1.
+  let fontScale = 1;
+  Dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
   window.addEventListener('pagehide', () => saveSnapshot(sessions.getState()));
   window.addEventListener('resize', () => {
     void getPhone().setState({ display: getViewportDisplay(getPhone().state) });
@@ -57,6 +61,11 @@ export function createSimulator() {
     set24HourFormat(uses24HourFormat: boolean) {
       getPhone().clock.format.uses24HourFormat = uses24HourFormat;
       return getPhone().emitEvent('onClockChange');
+    },
+    /** Changes the layouts that depend on the font scale. It does not enlarge any text. */
+    setFontScale(scale: number) {
+      fontScale = scale;
+      flushSync(() => window.visualViewport?.dispatchEvent(new Event('resize')));
     },
     setPermission: (name: PermissionName, isGranted: boolean) =>
       getPhone().setPermission(name, isGranted),

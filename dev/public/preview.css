@@ -237,8 +237,17 @@ body > div[style*='safe-area-inset'] {
 
 .bar.status {
   top: 0;
+  display: flex;
   height: 24px;
-  text-align: left;
+  align-items: center;
+  justify-content: space-between;
+}
+
+.battery {
+  width: 18px;
+  height: 9px;
+  border-radius: 3px;
+  background: currentcolor;
 }
 
 .bar.navigation {

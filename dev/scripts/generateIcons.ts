@@ -79,7 +79,7 @@ const IMAGES = [
 
 async function generateIcons(): Promise<void> {
   const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
+    executablePath: findChromium(),
   });
   try {
     const page = await browser.newPage();

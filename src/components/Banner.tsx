@@ -1,10 +1,10 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useColors } from '../hooks/useColors';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { type Tone, TONES } from './Badge';
 import { Icon, type IconName } from './Icon';
+import { useColors } from '../hooks/useColors';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 
 interface BannerProps {
   text: string;
@@ -38,7 +38,7 @@ export function Banner({ text, tone = 'destructive', icon = 'alert-circle', acti
   );
   if (!action) {
     return (
-      <View role="alert" style={frame}>
+      <View role="alert" aria-live="polite" style={frame}>
         {content}
       </View>
     );

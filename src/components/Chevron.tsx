@@ -1,6 +1,6 @@
+import { Icon } from './Icon';
 import { useColors } from '../hooks/useColors';
 import { useIsRightToLeft } from '../hooks/useRuntime';
-import { Icon } from './Icon';
 
 /** Points in the reading direction. */
 export function Chevron() {

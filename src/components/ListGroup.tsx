@@ -1,9 +1,9 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from './AppText';
 import { useColors } from '../hooks/useColors';
 import { RADII, SPACING } from '../theme/metrics';
-import { AppText } from './AppText';
 
 export function GroupHeader({ text }: { text: string }) {
   return (
@@ -17,6 +17,7 @@ export function GroupFooter({ text, isError = false }: { text: string; isError?:
   return (
     <AppText
       role={isError ? 'alert' : undefined}
+      accessibilityLiveRegion={isError ? 'polite' : undefined}
       variant="footnote"
       color={isError ? 'destructiveText' : 'secondaryText'}
       style={styles.footer}

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
-import { useColors } from '../hooks/useColors';
-import { playHaptic } from '../services/haptics';
-import type { ColorName } from '../theme/colors';
-import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Chevron } from './Chevron';
 import { Icon } from './Icon';
 import { type IconSpec, IconSquare } from './IconSquare';
 import { SwitchFace } from './Switch';
+import { useColors } from '../hooks/useColors';
+import { playHaptic } from '../services/haptics';
+import type { ColorName } from '../theme/colors';
+import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
 
 interface RowContent {
   title: string;

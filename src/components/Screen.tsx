@@ -15,12 +15,12 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useColors } from '../hooks/useColors';
-import { useAppState, useRuntime } from '../hooks/useRuntime';
-import { GROUP_GAP, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Banner } from './Banner';
 import { ScreenHeader } from './ScreenHeader';
+import { useColors } from '../hooks/useColors';
+import { useAppState, useRuntime } from '../hooks/useRuntime';
+import { GROUP_GAP, SPACING } from '../theme/metrics';
 
 export const MAX_CONTENT_WIDTH = 640;
 
@@ -61,6 +61,8 @@ function useScreenLayout({ title, hasLargeTitle = true, action, accessory, pinne
     scrollProps: {
       onScroll,
       scrollEventThrottle: 16,
+      // A keyboard can then scroll a screen that has no control.
+      tabIndex: 0 as const,
       keyboardShouldPersistTaps: 'handled' as const,
       contentContainerStyle: [
         styles.content,
@@ -95,10 +97,13 @@ function useScreenLayout({ title, hasLargeTitle = true, action, accessory, pinne
   };
 }
 
-export function Screen(props: ScreenProps & { scrollRef?: AnimatedRef<Animated.ScrollView> }) {
+export function Screen({
+  scrollRef,
+  ...props
+}: ScreenProps & { scrollRef?: AnimatedRef<Animated.ScrollView> }) {
   const { scrollProps, largeTitle, renderFrame } = useScreenLayout(props);
   return renderFrame(
-    <Animated.ScrollView ref={props.scrollRef} {...scrollProps}>
+    <Animated.ScrollView ref={scrollRef} {...scrollProps}>
       {largeTitle}
       <View style={styles.sections}>{props.children}</View>
     </Animated.ScrollView>,

@@ -2,16 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
-import { parseTimeOfDay, serializeTimeOfDay } from '../domain/time';
 import type { TimePickerProps } from './TimePicker';
+import { parseTimeOfDay, serializeTimeOfDay } from '../domain/time';
 
 function createDate(time: string): Date {
   const { hour, minute } = parseTimeOfDay(time);
-  // A fixed day, because today may skip `time` for daylight saving.
-  return new Date(2020, 0, 15, hour, minute);
+  return new Date(Date.UTC(2020, 0, 15, hour, minute));
 }
 
-/** Android's own time dialog. */
+/** Android's own time dialog. It works in UTC, where no offset or daylight saving shifts a time. */
 export function SystemTimePicker({
   value,
   uses24HourFormat,
@@ -24,13 +23,14 @@ export function SystemTimePicker({
     <DateTimePickerModal
       isVisible
       mode="time"
+      timeZoneName="UTC"
       date={initialDate}
       is24Hour={uses24HourFormat}
       positiveButton={{ label: t('common.ok') }}
       negativeButton={{ label: t('common.cancel') }}
       onCancel={onCancel}
       onConfirm={(date) =>
-        onConfirm(serializeTimeOfDay({ hour: date.getHours(), minute: date.getMinutes() }))
+        onConfirm(serializeTimeOfDay({ hour: date.getUTCHours(), minute: date.getUTCMinutes() }))
       }
     />
   );

@@ -1,5 +1,11 @@
 import type { Display } from './deviceState';
-import { getUsableArea, type Rect, type Size, WINDOW_PADDING } from './geometry';
+import {
+  getUsableArea,
+  type GroupEnvironment,
+  type Rect,
+  type Size,
+  WINDOW_PADDING,
+} from './geometry';
 import { clamp } from './math';
 
 /** Keeps the popover window clear of the controls window, which would lose those touches. */
@@ -20,9 +26,14 @@ export function getWidthBeside(group: Rect, display: Display): number {
 
 /**
  * Places `content` beside the group, toward the display center; if it is too wide for that, above
- * or below the group. The result is always inside the usable area, if necessary over the group.
+ * or below the group. The result is always inside the usable area, if necessary over the group,
+ * and above the keyboard where it fits.
  */
-export function getPopoverFrame(content: Size, group: Rect, display: Display): Rect {
+export function getPopoverFrame(
+  content: Size,
+  group: Rect,
+  { display, keyboardHeight }: GroupEnvironment,
+): Rect {
   const area = getUsableArea(display);
   const fitsBeside = content.width <= getWidthBeside(group, display);
   const isInUpperHalf = group.y + group.height / 2 < area.y + area.height / 2;
@@ -34,7 +45,8 @@ export function getPopoverFrame(content: Size, group: Rect, display: Display): R
     ? group.y + group.height + CONTROLS_GAP
     : group.y - CONTROLS_GAP - content.height;
   const x = clamp(sideX, area.x, area.x + area.width - content.width);
-  const y = clamp(fitsBeside ? centeredY : stackedY, area.y, area.y + area.height - content.height);
+  const bottom = Math.min(area.y + area.height, display.height - keyboardHeight - WINDOW_PADDING);
+  const y = clamp(fitsBeside ? centeredY : stackedY, area.y, bottom - content.height);
   return {
     x: x - WINDOW_PADDING,
     y: y - WINDOW_PADDING,

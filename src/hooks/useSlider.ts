@@ -7,8 +7,11 @@ import { playHaptic } from '../services/haptics';
 
 /** A drag that starts this close to the thumb moves it without a jump. */
 const THUMB_REACH = 24;
-const ACTIVATION_DISTANCE = 3;
-const SCROLL_DISTANCE = 12;
+/** A scroll view takes over a vertical move at this distance. */
+const SCROLL_SLOP = 8;
+/** A fader must activate before the scroll view; a horizontal slider must let it go first. */
+const VERTICAL_ACTIVATION_DISTANCE = 3;
+const HORIZONTAL_ACTIVATION_DISTANCE = 10;
 const MAX_ACCESSIBILITY_STEP_COUNT = 15;
 
 export interface SliderOptions {
@@ -36,6 +39,10 @@ interface PointerEvent {
   y: number;
   absoluteX: number;
   absoluteY: number;
+}
+
+function getBounds(distance: number): [number, number] {
+  return [-distance, distance];
 }
 
 function snapValue(value: number, { range, step = 1 }: SliderOptions): number {
@@ -129,10 +136,12 @@ export function useSlider(options: SliderOptions) {
       .onStart(drag.move)
       .onUpdate(drag.move)
       .onFinalize(drag.finish);
-    const activeOffset: [number, number] = [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE];
-    if (isVertical) pan.activeOffsetY(activeOffset);
-    else pan.activeOffsetX(activeOffset).failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE]);
-    const tap = Gesture.Tap().runOnJS(true).enabled(isEnabled).maxDistance(SCROLL_DISTANCE);
+    if (isVertical) pan.activeOffsetY(getBounds(VERTICAL_ACTIVATION_DISTANCE));
+    else
+      pan
+        .activeOffsetX(getBounds(HORIZONTAL_ACTIVATION_DISTANCE))
+        .failOffsetY(getBounds(SCROLL_SLOP));
+    const tap = Gesture.Tap().runOnJS(true).enabled(isEnabled).maxDistance(SCROLL_SLOP);
     return Gesture.Race(pan, tap.onStart(drag.tap));
   }, [drag, isEnabled, isVertical]);
 

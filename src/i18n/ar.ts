@@ -9,6 +9,8 @@ type ArabicCatalog<Source> = {
   [Key in keyof Source]: Source[Key] extends string ? string : ArabicCatalog<Source[Key]>;
 } & Record<ExtraPluralKey<keyof Source>, string>;
 
+// U+200E keeps a percent sign after its digits. U+200F keeps a text right-to-left although it
+// starts with a Latin value. U+2068 and U+2069 isolate a store's price.
 export const ar: ArabicCatalog<typeof en> = {
   common: {
     appName: 'أزرار',
@@ -114,8 +116,8 @@ export const ar: ArabicCatalog<typeof en> = {
     switchSide: 'نقل إلى الجانب الآخر',
   },
   messages: {
-    childLimit: 'حدّ الأطفال يمنع رفع الصوت فوق {{pct}}%',
-    ruleBound: '«{{name}}» يُبقي الصوت عند {{pct}}%',
+    childLimit: 'حدّ الأطفال يمنع رفع الصوت فوق \u200E{{pct}}%',
+    ruleBound: '\u200F«{{name}}» يُبقي الصوت عند \u200E{{pct}}%',
     accessibilityRequired: 'فعّل تسهيل الاستخدام لتعمل هذه الميزة',
     actionRefused: 'لم يسمح أندرويد بذلك الآن',
     volumeRefused: 'لم يقبل هاتفك تغيير مستوى الصوت',
@@ -289,10 +291,10 @@ export const ar: ArabicCatalog<typeof en> = {
       schedules_few: '{{count}} جداول',
       schedules_many: '{{count}} جدولًا',
       schedules_other: '{{count}} جدول',
-      limit: 'الحدّ {{pct}}%',
+      limit: 'الحدّ \u200E{{pct}}%',
       warning: 'التنبيه مفعّل',
-      boost: 'تضخيم {{pct}}%',
-      dim: 'تعتيم {{pct}}%',
+      boost: 'تضخيم \u200E{{pct}}%',
+      dim: 'تعتيم \u200E{{pct}}%',
       proximity: 'قفل بالتقارب',
       widget: 'الأداة والمربّع',
     },
@@ -414,8 +416,8 @@ export const ar: ArabicCatalog<typeof en> = {
     noMatchBody: 'لا يوجد تطبيق باسم «{{query}}». تحقّق من الكتابة.',
     notInstalled: 'غير مثبّت',
     summaryHide: 'الأزرار مخفية',
-    summaryVolume: 'الصوت {{pct}}%',
-    summaryBrightness: 'السطوع {{pct}}%',
+    summaryVolume: 'الصوت \u200E{{pct}}%',
+    summaryBrightness: 'السطوع \u200E{{pct}}%',
   },
   appRule: {
     title: 'قاعدة التطبيق',
@@ -441,7 +443,7 @@ export const ar: ArabicCatalog<typeof en> = {
     notApplied: 'لم يُطبّق',
     enable: 'تفعيل {{name}}',
     headphones: 'السماعات',
-    setVolume: 'الصوت {{pct}}%',
+    setVolume: 'الصوت \u200E{{pct}}%',
     footer: 'اسحب الجدول لحذفه. وإذا تداخل جدولان فالأولوية لآخرهما بدءًا.',
     pausedNote: 'تشغّل النسخة المجانية أقدم جدولين، وتبقى البقية محفوظة.',
     deleteTitle: 'حذف «{{name}}»؟',
@@ -451,7 +453,7 @@ export const ar: ArabicCatalog<typeof en> = {
     newTitle: 'جدول جديد',
     editTitle: 'تعديل الجدول',
     name: 'الاسم',
-    namePlaceholder: 'الليل',
+    namePlaceholder: 'مثل: الليل أو العمل',
     trigger: 'متى',
     triggers: { time: 'فترة زمنية', headphones: 'السماعات' },
     start: 'البداية',
@@ -563,7 +565,10 @@ export const ar: ArabicCatalog<typeof en> = {
     plans: 'الخطط',
     loading: 'جارٍ تحميل الخطط…',
     periods: { month: 'شهري', year: 'سنوي' },
-    prices: { month: '{{price}} شهريًا', year: '{{price}} سنويًا' },
+    prices: {
+      month: '\u200F\u2068{{price}}\u2069 شهريًا',
+      year: '\u200F\u2068{{price}}\u2069 سنويًا',
+    },
     startTrial_zero: 'اشترك',
     startTrial_one: 'جرّبه مجانًا يومًا واحدًا',
     startTrial_two: 'جرّبه مجانًا يومين',

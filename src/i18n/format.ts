@@ -3,6 +3,8 @@ import type { TFunction } from 'i18next';
 import type { Message } from '../domain/messages';
 import { DAY_MS, HOUR_MS, MINUTE_MS, parseTimeOfDay, SECOND_MS } from '../domain/time';
 
+const NAME_MARKER = '\uFFFC';
+
 /** `time` is HH:mm. */
 export function formatTimeOfDay(time: string, uses24HourFormat: boolean, t: TFunction): string {
   if (uses24HourFormat) return time;
@@ -28,5 +30,8 @@ export function formatPercent(pct: number): string {
 }
 
 export function formatMessage(message: Message, t: TFunction): string {
-  return t(`messages.${message.kind}`, { replace: message });
+  if (message.kind !== 'ruleBound') return t(`messages.${message.kind}`, { replace: message });
+  // The user's text goes in last, because i18next would fill a "{{pct}}" inside it.
+  const text = t('messages.ruleBound', { name: NAME_MARKER, pct: message.pct });
+  return text.replace(NAME_MARKER, () => message.name);
 }

@@ -10,17 +10,17 @@ import {
 import { makeMutable, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { ControlKey } from './ControlKey';
+import { type ControlsController, createControlsController } from './controlsController';
+import { createWindowMotion } from './windowMotion';
 import { getControlsFrame, WINDOW_PADDING } from '../domain/geometry';
 import type { TargetId } from '../domain/records';
 import { useAppState, useRuntime } from '../hooks/useRuntime';
 import type { Runtime } from '../runtime/runtime';
 import { playHaptic } from '../services/haptics';
 import { selectGroupLayout } from '../store/selectors';
-import { ControlKey } from './ControlKey';
-import { type ControlsController, createControlsController } from './controlsController';
-import { createWindowMotion } from './windowMotion';
 
-type PanEvent = PanGestureHandlerEventPayload & { state: State };
+type PanEvent = PanGestureHandlerEventPayload & { state: State; numberOfPointers: number };
 
 /** One gesture that only reports the finger. The controller's recognizer interprets it. */
 function createTouchGesture(controller: ControlsController) {
@@ -30,8 +30,8 @@ function createTouchGesture(controller: ControlsController) {
     begin: (event: PanEvent) => controller.press(getPoint(event), event.y),
     update: (event: PanEvent) => controller.move(getPoint(event)),
     finalize(event: PanEvent) {
-      if (event.state === State.CANCELLED) controller.cancel();
-      else controller.release({ x: event.velocityX, y: event.velocityY });
+      if (event.state === State.CANCELLED || event.numberOfPointers > 1) controller.cancel();
+      else controller.release(getPoint(event), { x: event.velocityX, y: event.velocityY });
     },
   };
   return Gesture.Pan()

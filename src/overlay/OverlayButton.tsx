@@ -27,13 +27,13 @@ export function OverlayButton({ label, onPress, style, children }: OverlayButton
       setIsPressed(true);
       popover.beginTouch();
     })
-    .onStart(() => {
-      playHaptic('impact');
-      onPress();
-    })
-    .onFinalize(() => {
+    // `onPress` comes last, because it can unmount this button and with it the gesture.
+    .onFinalize((_event, isSuccess) => {
       setIsPressed(false);
       popover.endTouch();
+      if (!isSuccess) return;
+      playHaptic('impact');
+      onPress();
     });
 
   return (

@@ -1,15 +1,15 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { getUsableArea } from '../domain/geometry';
-import type { Message } from '../domain/messages';
-import { useAppState, useRuntime } from '../hooks/useRuntime';
-import { RADII, SPACING } from '../theme/metrics';
 import { SurfaceFace } from './appearance';
 import { MessageCard } from './MessageCard';
 import { PanelBar } from './PanelBar';
 import { PANEL_BAR_WIDTH } from './PanelBarFace';
 import { ShortcutGrid } from './ShortcutGrid';
 import { useAppearance } from './useAppearance';
+import { getUsableArea } from '../domain/geometry';
+import type { Message } from '../domain/messages';
+import { useAppState, useRuntime } from '../hooks/useRuntime';
+import { RADII, SPACING } from '../theme/metrics';
 
 export const PANEL_PADDING = 12;
 /** Below this height the shortcuts go beside the bars, if the display is wide enough. */
@@ -57,6 +57,6 @@ export function Panel({ message }: { message: Message | null }) {
 const styles = StyleSheet.create({
   content: { padding: PANEL_PADDING, rowGap: SPACING.xs, columnGap: PANEL_PADDING },
   wideContent: { flexDirection: 'row', alignItems: 'center' },
-  covered: { opacity: 0.25 },
+  covered: { opacity: 0.25, pointerEvents: 'none' },
   message: { position: 'absolute', right: PANEL_PADDING, bottom: PANEL_PADDING },
 });

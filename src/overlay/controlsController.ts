@@ -1,3 +1,4 @@
+import type { WindowMotion } from './windowMotion';
 import { getTouchActions, type TouchActions } from '../domain/bindings';
 import { clampDragPosition, findTargetAt, type Point, resolveRelease } from '../domain/geometry';
 import { advanceRecognizer, IDLE_STATE, type TouchEvent } from '../domain/gestureRecognizer';
@@ -11,7 +12,6 @@ import {
   selectIsOverlayOnScreen,
   selectIsTuckedIn,
 } from '../store/selectors';
-import type { WindowMotion } from './windowMotion';
 
 const ORIGIN: Point = { x: 0, y: 0 };
 /** A finger that rested this long before its release has no velocity. */
@@ -99,6 +99,15 @@ export function createControlsController(runtime: Runtime, view: ControlsView) {
     motion.springTo(selectGroupPosition(store.getState()), velocity);
   }
 
+  function move(point: Point) {
+    if (!touch) return;
+    const offset = { x: point.x - touch.startPoint.x, y: point.y - touch.startPoint.y };
+    if (offset.x === touch.offset.x && offset.y === touch.offset.y) return;
+    touch.offset = offset;
+    touch.lastMoveUptimeMs = device.getClock().uptimeMs;
+    dispatch({ type: 'move', offset });
+  }
+
   function cancel() {
     if (!touch) return;
     dispatch({ type: 'cancel' });
@@ -129,13 +138,9 @@ export function createControlsController(runtime: Runtime, view: ControlsView) {
         : getTouchActions(state.settings.bindings, target);
       dispatch({ type: 'down', target, actions });
     },
-    move(point: Point) {
-      if (!touch) return;
-      touch.offset = { x: point.x - touch.startPoint.x, y: point.y - touch.startPoint.y };
-      touch.lastMoveUptimeMs = device.getClock().uptimeMs;
-      dispatch({ type: 'move', offset: touch.offset });
-    },
-    release(velocity: Point) {
+    move,
+    release(point: Point, velocity: Point) {
+      move(point);
       if (!touch) return;
       const wasDragging = recognizerState.phase === 'dragging';
       const hasRested = device.getClock().uptimeMs - touch.lastMoveUptimeMs > REST_DURATION_MS;

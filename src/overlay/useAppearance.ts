@@ -1,6 +1,6 @@
+import { type Appearance, getAppearance } from './appearance';
 import type { StyleId } from '../domain/styles';
 import { useAppState } from '../hooks/useRuntime';
-import { type Appearance, getAppearance } from './appearance';
 
 export function useStyleAppearance(styleId: StyleId, color: string | null): Appearance {
   const wallpaperPalette = useAppState((state) => state.wallpaperPalette);

@@ -1,8 +1,8 @@
+import type { RuntimeContext } from './context';
+import type { PopoverController } from './popover';
 import { getBrightnessLevel } from '../domain/brightness';
 import type { Message } from '../domain/messages';
 import { selectForegroundRule } from '../store/selectors';
-import type { RuntimeContext } from './context';
-import type { PopoverController } from './popover';
 
 export interface BrightnessController {
   /** Returns the reason if the brightness did not change. */

@@ -1,3 +1,5 @@
+import type { RuntimeContext } from './context';
+import type { Scheduler } from './scheduler';
 import { clampToClock } from '../domain/entitlement';
 import { DAY_MS } from '../domain/time';
 import {
@@ -7,8 +9,6 @@ import {
   type BillingStatus,
   type Plan,
 } from '../services/billing';
-import type { RuntimeContext } from './context';
-import type { Scheduler } from './scheduler';
 
 export type BillingOutcome = 'unlocked' | 'nothingFound' | BillingErrorCode;
 

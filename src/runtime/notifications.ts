@@ -1,7 +1,8 @@
+import type { RuntimeContext } from './context';
+import { formatMessage } from '../i18n/format';
 import type { AppNotification, NotificationId } from '../services/device';
 import { selectLanguage, selectOverlayStatus } from '../store/selectors';
 import type { AppState } from '../store/state';
-import type { RuntimeContext } from './context';
 
 type Content = Omit<AppNotification, 'id'>;
 
@@ -51,7 +52,7 @@ export function startNotifications(context: RuntimeContext): void {
     'override',
     (state) => state.isOverridePending,
     ({ volumeRule }) => ({
-      title: i18n.t('messages.ruleBound', { replace: volumeRule }),
+      title: formatMessage({ name: '', pct: 0, ...volumeRule, kind: 'ruleBound' }, i18n.t),
       body: i18n.t('notifications.overrideBody'),
       isAlert: false,
       actionLabel: i18n.t('messages.override'),

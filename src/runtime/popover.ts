@@ -1,10 +1,10 @@
+import type { RuntimeContext } from './context';
 import type { VolumeStream } from '../domain/deviceState';
 import type { Message } from '../domain/messages';
 import { SECOND_MS } from '../domain/time';
 import { formatMessage } from '../i18n/format';
 import { selectIsOverlayOnScreen } from '../store/selectors';
 import { type PopoverContent, readVolumes } from '../store/state';
-import type { RuntimeContext } from './context';
 
 export const POPOVER_FADE_MS = 150;
 /** A message must stay long enough to be read and answered, whatever the idle timeout. */

@@ -1,5 +1,5 @@
-import { getEarliestTime } from '../domain/time';
 import type { RuntimeContext } from './context';
+import { getEarliestTime } from '../domain/time';
 
 type DeadlineName = 'schedule' | 'tier' | 'billingRefresh' | 'hearingWarning';
 

@@ -1,13 +1,14 @@
+import type { RuntimeContext } from './context';
 import { getPopoverFrame } from '../domain/popoverGeometry';
 import { SECOND_MS } from '../domain/time';
 import {
+  selectGroupEnvironment,
   selectIsOverlayOnScreen,
   selectLanguage,
   selectOverlayStatus,
   selectRestRect,
 } from '../store/selectors';
 import type { AppState } from '../store/state';
-import type { RuntimeContext } from './context';
 
 /** Longer than the slowest spring. */
 const RENDERING_DURATION_MS = 1.5 * SECOND_MS;
@@ -74,7 +75,8 @@ export function startWindows(context: RuntimeContext): void {
   );
   watch(
     (state) =>
-      state.popoverSize && getPopoverFrame(state.popoverSize, selectRestRect(state), state.display),
+      state.popoverSize &&
+      getPopoverFrame(state.popoverSize, selectRestRect(state), selectGroupEnvironment(state)),
     (frame) => frame && device.setWindowFrame('popover', frame),
   );
   watch(selectWindowState, (config) =>

@@ -1,3 +1,4 @@
+import type { AppState } from './state';
 import {
   getGroupLayout,
   getPlacement,
@@ -10,7 +11,6 @@ import {
   type Rect,
 } from '../domain/geometry';
 import { type AppRule, BOOST_RANGE, type Language } from '../domain/records';
-import type { AppState } from './state';
 
 export function selectIsPremium(state: AppState): boolean {
   return state.tier.kind !== 'free';
@@ -59,7 +59,11 @@ export function selectIsTuckedIn(state: AppState): boolean {
   return state.records.overlayConfig.tucked && !state.isSlidOut;
 }
 
-function selectGroupEnvironment({ display, keyboardHeight, records }: AppState): GroupEnvironment {
+export function selectGroupEnvironment({
+  display,
+  keyboardHeight,
+  records,
+}: AppState): GroupEnvironment {
   return { display, keyboardHeight: records.overlayConfig.avoidKeyboard ? keyboardHeight : 0 };
 }
 

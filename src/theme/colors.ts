@@ -4,7 +4,7 @@ const LIGHT_COLORS = {
   /** Dialogs, which lie over groups. */
   raised: '#FFFFFF',
   segmentThumb: '#FFFFFF',
-  bar: 'rgba(248,248,250,0.97)',
+  bar: 'rgba(248,248,250,0.985)',
   text: '#000000',
   secondaryText: '#69696F',
   accentText: '#0066DD',
@@ -40,7 +40,7 @@ const DARK_COLORS: Colors = {
   group: '#1C1C1E',
   raised: '#2C2C2E',
   segmentThumb: '#5A5A5F',
-  bar: 'rgba(18,18,20,0.97)',
+  bar: 'rgba(18,18,20,0.985)',
   text: '#FFFFFF',
   secondaryText: '#98989F',
   accentText: '#409CFF',

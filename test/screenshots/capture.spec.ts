@@ -22,6 +22,9 @@ for (const viewport of VIEWPORTS) {
               path: `screenshots/${language}-${colorScheme}-${viewport.width}/${name}.png`,
             });
           }
+          if (viewport.width > 320) return;
+          await phone.enlargeText(2);
+          await page.screenshot({ path: `screenshots/${language}-large-text/${name}.png` });
         });
       }
     });

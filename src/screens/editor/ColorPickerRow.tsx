@@ -146,7 +146,8 @@ const styles = StyleSheet.create({
   label: { paddingHorizontal: SPACING.md, paddingTop: 12 },
   swatches: { flexDirection: 'row', flexWrap: 'wrap', padding: SPACING.xs },
   touchArea: {
-    width: '20%',
+    // Just under a fifth: at exactly 20%, rounding makes Yoga wrap after four on some widths.
+    width: '19.9%',
     height: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

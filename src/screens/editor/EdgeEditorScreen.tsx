@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ColorPickerRow } from './ColorPickerRow';
+import { useOverlayDraft } from './useOverlayDraft';
 import { HeaderButton } from '../../components/HeaderButton';
 import { ListGroup } from '../../components/ListGroup';
 import { LinkRow, ListRow, SwitchRow } from '../../components/ListRow';
@@ -14,8 +16,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useFormExit } from '../../navigation/useFormExit';
 import { OverlayPreview } from '../../overlay/OverlayPreview';
 import { useStyleAppearance } from '../../overlay/useAppearance';
-import { ColorPickerRow } from './ColorPickerRow';
-import { useOverlayDraft } from './useOverlayDraft';
 
 type SliderField = Exclude<keyof typeof OVERLAY_RANGES, 'hideAfterSec'>;
 type SwitchField = 'showNumbers' | 'tucked' | 'avoidKeyboard';

@@ -5,6 +5,7 @@ import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
+import { PanelBarRow } from './PanelBarRow';
 import { useShowDialog } from '../../components/Dialog';
 import { HeaderButton } from '../../components/HeaderButton';
 import { ListGroup } from '../../components/ListGroup';
@@ -21,8 +22,7 @@ import { KeysPreview } from '../../overlay/OverlayPreview';
 import { PANEL_PADDING } from '../../overlay/Panel';
 import { PanelBarFace } from '../../overlay/PanelBarFace';
 import { useAppearance } from '../../overlay/useAppearance';
-import { RADII, SPACING } from '../../theme/metrics';
-import { PanelBarRow } from './PanelBarRow';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 
 function PanelPreview({ bars }: { bars: PanelBar[] }) {
   const appearance = useAppearance();
@@ -85,6 +85,7 @@ export function PanelEditorScreen({ navigation }: ScreenProps<'PanelEditor'>) {
             overDrag="vertical"
             activeItemScale={1}
             dragActivationDelay={0}
+            dragActivationFailOffset={MIN_TOUCH_SIZE}
             itemEntering={null}
             itemExiting={null}
             scrollableRef={scrollRef}

@@ -44,7 +44,7 @@ export function TargetSelector({ value, onChange }: TargetSelectorProps) {
         >
           <TargetFace target={target} appearance={appearance} size={46} roundness={roundness} />
           <AppText
-            variant="caption"
+            variant="micro"
             color={target === value ? 'accentText' : 'secondaryText'}
             isStrong
             isCentered

@@ -3,9 +3,9 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { PinPad } from './PinPad';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { PinPad } from './PinPad';
 import { hashPin, MAX_PIN_ATTEMPTS } from '../../domain/pin';
 import { SECOND_MS } from '../../domain/time';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
@@ -16,7 +16,7 @@ import { SPACING } from '../../theme/metrics';
 function Prompt({ isError, children }: { isError: boolean; children: ReactNode }) {
   return (
     <AppText
-      aria-live="polite"
+      accessibilityLiveRegion="polite"
       variant="subhead"
       color={isError ? 'destructiveText' : 'secondaryText'}
       isCentered

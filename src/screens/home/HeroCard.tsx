@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { MiniPhone } from './MiniPhone';
 import { AppText } from '../../components/AppText';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Switch } from '../../components/Switch';
@@ -9,7 +10,6 @@ import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { type OverlayStatus, selectOverlayStatus } from '../../store/selectors';
 import type { ColorName } from '../../theme/colors';
 import { LARGE_FONT_SCALE, RADII, SPACING } from '../../theme/metrics';
-import { MiniPhone } from './MiniPhone';
 
 const MODES = ['edge', 'bubble'] as const;
 
@@ -38,7 +38,7 @@ export function HeroCard() {
         <MiniPhone />
         <View style={styles.controls}>
           <AppText variant="subtitle">{t('home.masterSwitch')}</AppText>
-          <AppText aria-live="polite" variant="subhead" color={STATUS_COLORS[status]}>
+          <AppText accessibilityLiveRegion="polite" variant="subhead" color={STATUS_COLORS[status]}>
             {t(`home.status.${status}`)}
           </AppText>
           <Switch label={t('home.masterSwitch')} isOn={status !== 'off'} onChange={setEnabled} />

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { type Tile, TILES } from './tiles';
 import { AppText } from '../../components/AppText';
 import { IconSquare } from '../../components/IconSquare';
 import { useColors } from '../../hooks/useColors';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { LARGE_FONT_SCALE, RADII, SPACING } from '../../theme/metrics';
-import { type Tile, TILES } from './tiles';
 
 const MAX_COMPACT_WIDTH = 350;
 

@@ -9,7 +9,7 @@ import { IconSquare } from '../../components/IconSquare';
 import { useColors } from '../../hooks/useColors';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { usePermissionRequest } from '../../navigation/usePermissionRequest';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
 import { type CorePermission, PERMISSION_ICONS } from '../common/permissionIcons';
 
 export function PermissionCard({ name }: { name: CorePermission }) {
@@ -71,7 +71,6 @@ const styles = StyleSheet.create({
   summary: { flexDirection: 'row', gap: 14 },
   texts: { flex: 1, gap: 2 },
   statusRow: {
-    minHeight: MIN_TOUCH_SIZE,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

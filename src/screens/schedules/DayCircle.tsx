@@ -15,7 +15,8 @@ interface DayCircleProps {
 export function DayCircle({ letter, isSelected, isLarge = false }: DayCircleProps) {
   const colors = useColors();
   const selectedTone = isLarge ? ({ fill: 'accentFill', text: 'onFill' } as const) : TONES.accent;
-  const fill = isSelected ? colors[selectedTone.fill] : 'transparent';
+  const unselectedFill = isLarge ? colors.page : 'transparent';
+  const fill = isSelected ? colors[selectedTone.fill] : unselectedFill;
   const size = isLarge ? 36 : 24;
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size, backgroundColor: fill }]}>

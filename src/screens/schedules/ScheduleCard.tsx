@@ -3,6 +3,9 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
+import { DayCircle } from './DayCircle';
+import { useDeleteSchedule } from './useDeleteSchedule';
+import { WEEKDAY_OPTIONS } from './weekdays';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -14,9 +17,6 @@ import { useColors } from '../../hooks/useColors';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { formatTimeOfDay } from '../../i18n/format';
 import { SPACING } from '../../theme/metrics';
-import { DayCircle } from './DayCircle';
-import { useDeleteSchedule } from './useDeleteSchedule';
-import { WEEKDAY_OPTIONS } from './weekdays';
 
 function StatusBadge({ schedule }: { schedule: Schedule }) {
   const { t } = useTranslation();

@@ -2,6 +2,9 @@ import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next';
 import { type FlatList, View } from 'react-native';
 
+import { AppRow } from './AppRow';
+import { AutoHideGroup } from './AutoHideGroup';
+import { SearchField } from './SearchField';
 import { Button } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { GroupHeader } from '../../components/ListGroup';
@@ -12,9 +15,6 @@ import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import { useListGate } from '../../navigation/useListGate';
 import { PermissionBanner } from '../common/PermissionBanner';
-import { AppRow } from './AppRow';
-import { AutoHideGroup } from './AutoHideGroup';
-import { SearchField } from './SearchField';
 
 /** The search field's offset does not include the large title above the sections. */
 const LARGE_TITLE_HEIGHT = 46;

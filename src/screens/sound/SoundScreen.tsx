@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Equalizer } from './Equalizer';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { HeaderButton } from '../../components/HeaderButton';
@@ -15,7 +16,6 @@ import { selectBoostPct, selectIsPremium } from '../../store/selectors';
 import { GROUP_GAP, SPACING } from '../../theme/metrics';
 import { PercentSliderRow } from '../common/PercentSliderRow';
 import { PremiumBanner } from '../common/PremiumBanner';
-import { Equalizer } from './Equalizer';
 
 function BoostGroup() {
   const { t } = useTranslation();

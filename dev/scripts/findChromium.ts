@@ -1,0 +1,11 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+/** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
+export function findChromium(): string | undefined {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  return process.env.CHROMIUM_PATH ?? candidates.find((candidate) => existsSync(candidate));
+}
