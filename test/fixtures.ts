@@ -1,13 +1,13 @@
 /** Records and options that the Jest and the browser tests share. */
 
-export const MONDAY_EVENING = '2027-01-11T21:00:00';
+const MONDAY_EVENING = '2027-01-11T21:00:00';
 export const NOTES = 'com.example.notes';
 export const GAME = 'com.example.game';
 export const VIDEO = 'com.example.video';
 export const LAUNCHER = 'com.example.launcher';
 export const AZRAR = 'app.azrar';
 
-export const ALL_PERMISSIONS = {
+const ALL_PERMISSIONS = {
   overlay: true,
   accessibility: true,
   notifications: true,

@@ -39,7 +39,8 @@ export function createApp(options = {}) {
     device: null,
     pulseCount: 0,
     getState: () => app.runtime.store.getState(),
-    getMessage: () => (app.getState().isPopoverOpen ? app.getState().popover.message : null),
+    isPopoverOpen: () => app.getState().popoverPhase === 'open',
+    getMessage: () => (app.isPopoverOpen() ? app.getState().popover.message : null),
     getMediaIndex: () => phone.getVolume('media').index,
     getNotificationIds: () => phone.state.notifications.map(({ id }) => id),
 

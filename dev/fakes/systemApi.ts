@@ -4,7 +4,7 @@ import type { Device, GlobalAction, GlobalActionResult } from '../../src/service
 
 const WALLPAPER_PALETTE = { accent: '#4F6BC4', container: '#DBE1FF', onContainer: '#00174B' };
 
-export function isActivityResumed(state: PhoneState): boolean {
+function isActivityResumed(state: PhoneState): boolean {
   const isInFront = state.foregroundPackage === AZRAR_PACKAGE && state.systemPage === null;
   return state.isActivityAlive && state.isScreenOn && isInFront;
 }

@@ -113,12 +113,14 @@ export function Workbench() {
 
   return (
     <div className="system workbench">
-      <iframe
-        ref={frameRef}
-        title="Phone"
-        src="/?view=phone"
-        className={isLandscape ? 'landscape' : ''}
-      />
+      <div className="bezel">
+        <iframe
+          ref={frameRef}
+          title="Phone"
+          src="/?view=phone"
+          className={isLandscape ? 'landscape' : ''}
+        />
+      </div>
       <aside className={`controls ${isOpen ? 'open' : ''}`}>
         <div className="row">
           <h2 style={{ flex: 1 }}>Device controls</h2>

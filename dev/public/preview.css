@@ -275,11 +275,18 @@ body > div[style*='safe-area-inset'] {
   gap: 40px;
 }
 
+.bezel {
+  padding: 10px;
+  border-radius: 36px;
+  background: #16161a;
+}
+
 .workbench iframe {
+  display: block;
   width: 390px;
   height: min(844px, 100vh - 48px);
-  border: 10px solid #16161a;
-  border-radius: 36px;
+  border: 0;
+  clip-path: inset(0 round 26px);
 }
 
 .workbench iframe.landscape {
@@ -290,14 +297,14 @@ body > div[style*='safe-area-inset'] {
 .controls {
   display: grid;
   width: 340px;
-  max-height: 100%;
+  max-height: calc(100% - 32px);
   align-content: start;
-  gap: 12px;
+  gap: 6px;
   overflow: auto;
 }
 
 .controls fieldset {
-  padding: 10px 12px 12px;
+  padding: 4px 10px 8px;
   border: 1px solid var(--line);
   border-radius: 14px;
   font-size: 13px;
@@ -310,16 +317,20 @@ body > div[style*='safe-area-inset'] {
 @media (max-width: 800px) {
   .workbench iframe,
   .workbench iframe.landscape {
-    width: 100%;
-    height: 100%;
-    border: 0;
-    border-radius: 0;
+    width: 100vw;
+    height: 100dvh;
+    clip-path: none;
+  }
+
+  .bezel {
+    padding: 0;
   }
 
   .controls {
     position: fixed;
     inset: 0;
     width: auto;
+    max-height: none;
     padding: 40px 16px 16px;
     background: var(--page);
   }

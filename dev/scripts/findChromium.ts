@@ -3,7 +3,7 @@ import path from 'node:path';
 
 /** Returns `CHROMIUM_PATH`, or else the first Chromium on `PATH`. */
 export function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const candidates = ['chromium', 'chromium-browser', 'google-chrome'].flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );

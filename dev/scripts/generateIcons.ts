@@ -1,5 +1,7 @@
-/** Writes the launcher and splash images to assets/. Run: npx tsx dev/scripts/generateIcons.ts */
+/** Writes the launcher and splash images to assets/. Run: npm run icons */
 import { chromium } from '@playwright/test';
+
+import { findChromium } from './findChromium';
 
 const OUTPUT_DIRECTORY = 'assets';
 

@@ -1,9 +1,11 @@
 import { Icon } from './Icon';
+import { memo } from 'react';
+
 import { useColors } from '../hooks/useColors';
 import { useIsRightToLeft } from '../hooks/useRuntime';
 
 /** Points in the reading direction. */
-export function Chevron() {
+export const Chevron = memo(function Chevron() {
   const name = useIsRightToLeft() ? 'chevron-back' : 'chevron-forward';
   return <Icon name={name} size={18} color={useColors().chevron} />;
-}
+});

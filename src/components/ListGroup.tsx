@@ -1,4 +1,4 @@
-import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
@@ -27,9 +27,9 @@ export function GroupFooter({ text, isError = false }: { text: string; isError?:
   );
 }
 
-export function Separator() {
+export const Separator = memo(function Separator() {
   return <View style={[styles.separator, { backgroundColor: useColors().separator }]} />;
-}
+});
 
 interface ListGroupProps {
   header?: string;

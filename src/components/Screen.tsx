@@ -2,17 +2,15 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactNode, type Ref, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  type FlatList,
+  FlatList,
   type FlatListProps,
   KeyboardAvoidingView,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, {
-  type AnimatedRef,
-  useAnimatedScrollHandler,
-  useSharedValue,
-} from 'react-native-reanimated';
+import Animated, { type AnimatedRef, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -22,7 +20,7 @@ import { useColors } from '../hooks/useColors';
 import { useAppState, useRuntime } from '../hooks/useRuntime';
 import { GROUP_GAP, SPACING } from '../theme/metrics';
 
-export const MAX_CONTENT_WIDTH = 640;
+const MAX_CONTENT_WIDTH = 640;
 
 interface ScreenProps {
   title: string;
@@ -54,7 +52,8 @@ function useScreenLayout({ title, hasLargeTitle = true, action, accessory, pinne
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const scrollOffset = useSharedValue(0);
-  const onScroll = useAnimatedScrollHandler((event) => scrollOffset.set(event.contentOffset.y));
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) =>
+    scrollOffset.set(nativeEvent.contentOffset.y);
   const sideInset = Math.max(insets.left, insets.right);
 
   return {
@@ -116,6 +115,7 @@ type ListProps<Item> = Pick<
   | 'renderItem'
   | 'keyExtractor'
   | 'initialNumToRender'
+  | 'windowSize'
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
 > & { ref?: Ref<FlatList<Item>> };
@@ -124,10 +124,10 @@ type ListProps<Item> = Pick<
 export function ListScreen<Item>({ list, ...props }: ScreenProps & { list: ListProps<Item> }) {
   const { scrollProps, largeTitle, renderFrame } = useScreenLayout(props);
   return renderFrame(
-    <Animated.FlatList
+    <FlatList
       {...scrollProps}
+      windowSize={3}
       {...list}
-      windowSize={5}
       // Android would detach a focused field in the header when it scrolls out of view.
       removeClippedSubviews={false}
       ListHeaderComponent={

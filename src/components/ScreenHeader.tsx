@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
@@ -23,7 +23,7 @@ interface ScreenHeaderProps {
   action?: ReactNode;
 }
 
-export function ScreenHeader(props: ScreenHeaderProps) {
+export const ScreenHeader = memo(function ScreenHeader(props: ScreenHeaderProps) {
   const { title, hasBackButton, hasLargeTitle, scrollOffset, action } = props;
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -56,7 +56,7 @@ export function ScreenHeader(props: ScreenHeaderProps) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   background: { position: 'absolute', inset: 0, borderBottomWidth: StyleSheet.hairlineWidth },

@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
@@ -26,16 +26,20 @@ const MESSAGE_WIDTH_RANGE = { min: 150, max: 190 };
 const OPENING_SCALE = 0.94;
 
 /** The content is opaque in its first frame, so that the number is readable at once. */
-function useTransitionStyle() {
-  const isOpen = useAppState((state) => state.isPopoverOpen);
+function Transition({ children }: { children: ReactNode }) {
+  const phase = useAppState((state) => state.popoverPhase);
   const scale = useSharedValue(OPENING_SCALE);
   const opacity = useSharedValue(1);
   useEffect(() => {
     const fade = { duration: POPOVER_FADE_MS, reduceMotion: ReduceMotion.Never };
-    scale.set(withSpring(isOpen ? 1 : OPENING_SCALE, SPRINGS.sheet));
-    opacity.set(isOpen ? 1 : withTiming(0, fade));
-  }, [isOpen, opacity, scale]);
-  return useAnimatedStyle(() => ({ opacity: opacity.get(), transform: [{ scale: scale.get() }] }));
+    scale.set(withSpring(phase === 'open' ? 1 : OPENING_SCALE, SPRINGS.sheet));
+    opacity.set(phase === 'closing' ? withTiming(0, fade) : 1);
+  }, [phase, opacity, scale]);
+  const style = useAnimatedStyle(() => ({
+    opacity: opacity.get(),
+    transform: [{ scale: scale.get() }],
+  }));
+  return <Animated.View style={style}>{children}</Animated.View>;
 }
 
 /** The level bar stays next to the keys, and a message goes on its far side. */
@@ -56,39 +60,34 @@ function LevelAndMessage({ view, message }: PopoverContent) {
   );
 }
 
-/** Reports its size, from which the runtime places the window and then shows it. */
-function MeasuredContent({ view, message }: PopoverContent) {
+/**
+ * The root of the popover window: the level bar, the panel and messages. It reports the size of
+ * its content, from which the runtime places the window and then shows it.
+ */
+export function PopoverWindow() {
   const { store } = useRuntime();
   const ref = useRef<View>(null);
-  const transitionStyle = useTransitionStyle();
+  const { view, message } = useAppState((state) => state.popover);
   const isMeasured = useAppState((state) => state.popoverSize !== null);
 
   function reportSize() {
-    if (!ref.current || !store.getState().popover) return;
+    if (!ref.current) return;
     const { offsetWidth: width, offsetHeight: height } = ref.current;
     store.setState({ popoverSize: { width, height } });
   }
   useLayoutEffect(reportSize, [store, view, message, isMeasured]);
 
   return (
-    <View ref={ref} collapsable={false} style={styles.content} onLayout={reportSize}>
-      <Animated.View style={transitionStyle}>
-        {view === 'panel' ? (
-          <Panel message={message} />
-        ) : (
-          <LevelAndMessage view={view} message={message} />
-        )}
-      </Animated.View>
-    </View>
-  );
-}
-
-/** The root of the popover window: the level bar, the panel and messages. */
-export function PopoverWindow() {
-  const popover = useAppState((state) => state.popover);
-  return (
     <GestureHandlerRootView style={styles.root}>
-      {popover && <MeasuredContent {...popover} />}
+      <View ref={ref} collapsable={false} style={styles.content} onLayout={reportSize}>
+        <Transition>
+          {view === 'panel' ? (
+            <Panel message={message} />
+          ) : (
+            <LevelAndMessage view={view} message={message} />
+          )}
+        </Transition>
+      </View>
     </GestureHandlerRootView>
   );
 }

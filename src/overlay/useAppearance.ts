@@ -1,4 +1,6 @@
 import { type Appearance, getAppearance } from './appearance';
+import { useDeferredValue } from 'react';
+
 import type { StyleId } from '../domain/styles';
 import { useAppState } from '../hooks/useRuntime';
 
@@ -18,5 +20,8 @@ export function useAppearance(): Appearance {
 
 /** True while a looping style should animate. Other styles are spared the render. */
 export function useIsAnimating(): boolean {
-  return useAppState((state) => state.isInUse && state.settings.styleId === 'rgb');
+  // Deferred, so that the start of the animation does not delay the number.
+  return useDeferredValue(
+    useAppState((state) => state.isInUse && state.settings.styleId === 'rgb'),
+  );
 }

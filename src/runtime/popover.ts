@@ -1,10 +1,11 @@
 import type { RuntimeContext } from './context';
+import { isSameJson } from '../domain/collections';
 import type { VolumeStream } from '../domain/deviceState';
 import type { Message } from '../domain/messages';
 import { SECOND_MS } from '../domain/time';
 import { formatMessage } from '../i18n/format';
 import { selectIsOverlayOnScreen } from '../store/selectors';
-import { type PopoverContent, readVolumes } from '../store/state';
+import { type AppState, type PopoverContent, readVolumes } from '../store/state';
 
 export const POPOVER_FADE_MS = 150;
 /** A message must stay long enough to be read and answered, whatever the idle timeout. */
@@ -38,28 +39,41 @@ export function startPopover(context: RuntimeContext): PopoverController {
   const isOverlayVisible = () => selectIsOverlayOnScreen(store.getState());
 
   function getOpenContent(): PopoverContent {
-    const { popover, isPopoverOpen } = store.getState();
-    return popover && isPopoverOpen ? popover : { view: null, message: null };
+    const { popover, popoverPhase } = store.getState();
+    return popoverPhase === 'open' ? popover : { view: null, message: null };
   }
 
-  function clear() {
+  function setContent(content: PopoverContent, popoverPhase: AppState['popoverPhase']) {
+    const state = store.getState();
+    // A hidden window is measured again before it shows other content. A visible one is resized.
+    const isSizeStale = state.popoverPhase === 'closed' && !isSameJson(content, state.popover);
     fadeTimer.cancel();
-    store.setState({ popover: null, isPopoverOpen: false, popoverSize: null });
+    store.setState({
+      popover: content,
+      popoverPhase,
+      popoverSize: isSizeStale ? null : state.popoverSize,
+    });
+  }
+
+  function finishClosing() {
+    const view = store.getState().records.overlayConfig.mode === 'bubble' ? 'panel' : 'media';
+    store.setState({ popoverPhase: 'closed' });
+    setContent({ view, message: null }, 'closed');
   }
 
   function close() {
-    if (!store.getState().isPopoverOpen) return;
-    store.setState({ isPopoverOpen: false });
-    // The finger that was on the popover sends no release once its view is gone.
+    if (store.getState().popoverPhase !== 'open') return;
+    store.setState({ popoverPhase: 'closing' });
+    // The finger that was on the popover sends no release once its window is hidden.
     isTouching = false;
-    fadeTimer.start(POPOVER_FADE_MS, clear);
+    fadeTimer.start(POPOVER_FADE_MS, finishClosing);
     restartIdleTimer();
   }
 
   function restartIdleTimer() {
-    const { records, isPopoverOpen, isSlidOut } = store.getState();
+    const { records, popoverPhase, isSlidOut } = store.getState();
     const { hideAfterSec } = records.overlayConfig;
-    if (isTouching || hideAfterSec === null || !(isPopoverOpen || isSlidOut)) {
+    if (isTouching || hideAfterSec === null || !(popoverPhase === 'open' || isSlidOut)) {
       idleTimer.cancel();
       return;
     }
@@ -72,8 +86,7 @@ export function startPopover(context: RuntimeContext): PopoverController {
 
   function open(content: PopoverContent) {
     if (!isOverlayVisible()) return;
-    fadeTimer.cancel();
-    store.setState({ popover: content, isPopoverOpen: true });
+    setContent(content, 'open');
     restartIdleTimer();
   }
 
@@ -103,13 +116,14 @@ export function startPopover(context: RuntimeContext): PopoverController {
     isTouching = false;
     idleTimer.cancel();
     store.setState({ isSlidOut: false });
-    clear();
+    finishClosing();
   });
-  // A drag hides the popover window. Its content is dropped only on release, to spare a commit.
+  // A drag hides the popover window. It is closed only on release, to spare a commit.
   context.watch(
     (state) => state.isDragging,
-    (isDragging) => !isDragging && clear(),
+    (isDragging) => !isDragging && finishClosing(),
   );
+  context.watch(({ records }) => records.overlayConfig.mode, finishClosing);
 
   return {
     close,

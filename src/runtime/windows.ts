@@ -18,23 +18,15 @@ function selectWindowState(state: AppState) {
   const status = selectOverlayStatus(state);
   if (status === 'off' || status === 'permissionMissing') return null;
   const isControlsVisible = status === 'visible';
-  const hasPopover = state.popover !== null && state.popoverSize !== null && !state.isDragging;
+  const hasPopover =
+    state.popoverPhase !== 'closed' && state.popoverSize !== null && !state.isDragging;
   return { isControlsVisible, isPopoverVisible: isControlsVisible && hasPopover };
 }
 
 /** Everything that the two overlay roots draw or animate. */
 function selectRenderedState(state: AppState): unknown[] {
   if (!selectIsOverlayOnScreen(state)) return [];
-  const { records, settings, popover } = state;
-  const popoverState = popover && [
-    state.isPopoverOpen,
-    state.volumes,
-    state.brightness,
-    state.isBoostRefused,
-    settings.boostPct,
-    settings.dimPct,
-    records.panelBars,
-  ];
+  const { records, settings } = state;
   return [
     records.overlayConfig,
     records.gestureBindings,
@@ -45,8 +37,14 @@ function selectRenderedState(state: AppState): unknown[] {
     state.keyboardHeight,
     state.isSlidOut,
     state.isInUse,
-    popover,
-    ...(popoverState ?? []),
+    state.popover,
+    state.popoverPhase,
+    state.volumes,
+    state.brightness,
+    state.isBoostRefused,
+    settings.boostPct,
+    settings.dimPct,
+    records.panelBars,
   ];
 }
 

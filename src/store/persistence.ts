@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { DEFAULT_RECORDS, parseRecord, type RecordName, type Records } from '../domain/records';
 import type { KeyValueStorage } from '../services/storage';

@@ -47,10 +47,10 @@ interface OverlayState {
   isDragging: boolean;
   /** True for a moment after each touch. Looping styles animate only then. */
   isInUse: boolean;
-  /** Stays set while the popover fades out. */
-  popover: PopoverContent | null;
-  isPopoverOpen: boolean;
-  /** Null until React has measured the content. */
+  /** A closed popover holds the view that is likely to be opened next, so that it opens at once. */
+  popover: PopoverContent;
+  popoverPhase: 'open' | 'closing' | 'closed';
+  /** Null until React has measured `popover`. */
   popoverSize: Size | null;
   isFullScreenVideo: boolean;
   isCapturingScreenshot: boolean;
@@ -108,8 +108,8 @@ export function createInitialState(device: Device): AppState {
     isSlidOut: false,
     isDragging: false,
     isInUse: false,
-    popover: null,
-    isPopoverOpen: false,
+    popover: { view: null, message: null },
+    popoverPhase: 'closed',
     popoverSize: null,
     isFullScreenVideo: false,
     isCapturingScreenshot: false,

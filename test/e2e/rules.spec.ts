@@ -43,6 +43,15 @@ test.describe('schedules', () => {
     expect(await phone.getMediaIndex()).toBe(15);
   });
 
+  test('a card opens again after a short swipe', async ({ phone }) => {
+    await phone.install({ records: { schedules: [buildSchedule()] } });
+    await phone.openTile('schedules');
+    await phone.drag(phone.getRow('Night'), { x: -20 });
+    await phone.page.waitForTimeout(1000);
+    await phone.getRow('Night').click();
+    await expect(phone.getByRole('heading', 'Edit Schedule')).toBeVisible();
+  });
+
   test('an edit replaces the schedule', async ({ phone }) => {
     await phone.install({ records: { schedules: [buildSchedule()] } });
     await phone.openTile('schedules');

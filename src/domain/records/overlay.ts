@@ -1,6 +1,6 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
-import { DEFAULT_STYLE_ID, STYLES } from '../styles';
+import { DEFAULT_STYLE_ID, type StyleId, STYLES } from '../styles';
 import { createIntegerSchema, createListSchema, createRecordSchema } from './schemaHelpers';
 
 /** `posX` and `posY` are thousandths of the usable travel. */
@@ -21,7 +21,9 @@ const positionSchema = createIntegerSchema({ min: 0, max: POSITION_SCALE });
 export const overlayConfigSchema = createRecordSchema({
   enabled: z.boolean().catch(false),
   mode: z.enum(['edge', 'bubble']).catch('edge'),
-  styleId: z.enum(STYLES.map(({ id }) => id)).catch(DEFAULT_STYLE_ID),
+  styleId: z
+    .custom<StyleId>((value) => STYLES.some(({ id }) => id === value))
+    .catch(DEFAULT_STYLE_ID),
   size: createIntegerSchema(OVERLAY_RANGES.size).catch(48),
   /** Transparency in percent. */
   alpha: createIntegerSchema(OVERLAY_RANGES.alpha).catch(0),
@@ -61,7 +63,7 @@ const PANEL_BAR_IDS = [
 
 const panelBarSchema = z.object({
   id: z.enum(PANEL_BAR_IDS),
-  order: z.int().catch(PANEL_BAR_IDS.length),
+  order: z.number().int().catch(PANEL_BAR_IDS.length),
   visible: z.boolean().catch(true),
 });
 

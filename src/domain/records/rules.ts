@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   createIntegerSchema,
@@ -52,7 +52,7 @@ export const smartSettingsSchema = createRecordSchema({
 const savedVolumeSchema = z.object({
   outputId: z.string(),
   /** The index from before the first rule. */
-  index: z.int().min(0),
+  index: z.number().int().min(0),
   /** The key of the rule whose level this output has received. */
   appliedRuleKey: z.string().nullable().catch(null),
 });
@@ -71,7 +71,7 @@ export type VolumeRuleState = z.infer<typeof volumeRuleStateSchema>;
 export const brightnessRuleStateSchema = createRecordSchema({
   /** The setting from before the first app rule. */
   savedBrightness: z
-    .object({ level: z.int().min(0), isAutomatic: z.boolean() })
+    .object({ level: z.number().int().min(0), isAutomatic: z.boolean() })
     .nullable()
     .catch(null),
   appliedRuleKey: z.string().nullable().catch(null),

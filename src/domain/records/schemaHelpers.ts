@@ -1,17 +1,18 @@
-import { z } from 'zod';
+// The v3 entry point: Metro would bundle all the locales and converters of the main one.
+import { z } from 'zod/v3';
 
 import type { Range } from '../math';
 
 export const PERCENT_RANGE: Range = { min: 0, max: 100 };
 
 export function createIntegerSchema({ min, max }: Range) {
-  return z.int().min(min).max(max);
+  return z.number().int().min(min).max(max);
 }
 
 export const nullablePercentSchema = createIntegerSchema(PERCENT_RANGE).nullable().catch(null);
 
 /** Milliseconds since the epoch. */
-export const nullableTimeSchema = z.number().nullable().catch(null);
+export const nullableTimeSchema = z.number().finite().nullable().catch(null);
 
 /** Every field of `shape` must have a `catch` value. A non-object input takes all of them. */
 export function createRecordSchema<Shape extends z.ZodRawShape>(shape: Shape) {
@@ -21,7 +22,7 @@ export function createRecordSchema<Shape extends z.ZodRawShape>(shape: Shape) {
 
 /** Drops invalid items and items with a repeated key, and keeps the rest in order. */
 export function createListSchema<Item>(
-  itemSchema: z.ZodType<Item>,
+  itemSchema: z.ZodType<Item, z.ZodTypeDef, unknown>,
   getKey: (item: Item) => string,
 ) {
   return z

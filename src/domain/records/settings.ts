@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { createIntegerSchema, createRecordSchema, nullableTimeSchema } from './schemaHelpers';
 
@@ -33,7 +33,7 @@ export const hearingSettingsSchema = createRecordSchema({
     .regex(/^[^:]+:[0-9a-f]{64}$/)
     .nullable()
     .catch(null),
-  failedPinCount: z.int().min(0).catch(0),
+  failedPinCount: z.number().int().min(0).catch(0),
   lockoutRemainingMs: z.number().min(0).max(PIN_LOCKOUT_MS).catch(0),
   /** Fractional, so that short sessions add up. */
   loudMinutesToday: z.number().min(0).catch(0),

@@ -20,7 +20,7 @@ export function mixColors(color: string, target: string, ratio: number): string 
 }
 
 /** Returns the color that results from drawing `color` over the opaque `background`. */
-export function compositeColor(color: string, background: string): string {
+function compositeColor(color: string, background: string): string {
   return mixColors(background, color, colord(color).alpha());
 }
 

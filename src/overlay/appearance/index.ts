@@ -3,6 +3,5 @@ export { BubbleFace } from './components/BubbleFace';
 export { KeyFace } from './components/KeyFace';
 export { StyleBackdrop } from './components/StyleBackdrop';
 export { SurfaceFace } from './components/SurfaceFace';
-export { GLOW_MARGIN } from './constants';
 export { getAppearance } from './getAppearance';
-export type { Appearance, BarDirection } from './types';
+export type { Appearance } from './types';

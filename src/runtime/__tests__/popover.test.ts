@@ -15,14 +15,14 @@ test.each([
 ])('the panel closes on %s', async (_, closePanel) => {
   const app = await startWithPanel();
   await closePanel(app);
-  expect(app.getState().isPopoverOpen).toBe(false);
+  expect(app.isPopoverOpen()).toBe(false);
 });
 
 test('the panel stays open while a finger is on it', async () => {
   const app = await startWithPanel();
   app.runtime.popover.beginTouch();
   await app.phone.advanceTime(60_000);
-  expect(app.getState().isPopoverOpen).toBe(true);
+  expect(app.isPopoverOpen()).toBe(true);
 });
 
 test('each touch restarts the idle timeout', async () => {
@@ -31,14 +31,14 @@ test('each touch restarts the idle timeout', async () => {
   await app.phone.advanceTime(2000);
   await app.tapKey('volUp');
   await app.phone.advanceTime(2999);
-  expect(app.getState().isPopoverOpen).toBe(true);
+  expect(app.isPopoverOpen()).toBe(true);
 });
 
 test('with the timeout "never", an outside touch closes the level bar', async () => {
   const app = await startAppWithOverlay({ hideAfterSec: null });
   await app.tapKey('volUp');
   await app.phone.emitEvent('onOutsideTouch');
-  expect(app.getState().isPopoverOpen).toBe(false);
+  expect(app.isPopoverOpen()).toBe(false);
 });
 
 test('a message outlasts a 1 s timeout', async () => {

@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type FlatList, View } from 'react-native';
 
@@ -31,7 +31,6 @@ export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
   );
   const { result: apps, reload } = useAsyncResult(loadApps);
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const listRef = useRef<FlatList<AppEntry>>(null);
   const [searchOffset, setSearchOffset] = useState(0);
 
@@ -39,7 +38,7 @@ export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
     () => (Array.isArray(apps) ? createAppEntries(apps, rules) : []),
     [apps, rules],
   );
-  const matches = useMemo(() => filterAppEntries(entries, deferredQuery), [entries, deferredQuery]);
+  const matches = useMemo(() => filterAppEntries(entries, query), [entries, query]);
 
   const openRule = useCallback(
     ({ packageName, label, rule }: AppEntry) => {
@@ -66,7 +65,7 @@ export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
     if (entries.length === 0) {
       return <EmptyState icon="apps" title={t('smart.emptyTitle')} body={t('smart.emptyBody')} />;
     }
-    const body = t('smart.noMatchBody', { query: deferredQuery.trim() });
+    const body = t('smart.noMatchBody', { query: query.trim() });
     return <EmptyState icon="search" title={t('smart.noMatchTitle')} body={body} />;
   }
 
@@ -76,7 +75,10 @@ export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
       list={{
         ref: listRef,
         data: matches,
-        keyExtractor: (entry) => entry.packageName,
+        // Keyed by position, so that a keystroke updates the mounted rows and mounts no new ones.
+        keyExtractor: (_entry, index) => String(index),
+        // Half a screen of rows on each side of the visible ones: a keystroke renders them all.
+        windowSize: 2,
         ListEmptyComponent: renderEmptyState(),
         renderItem: ({ item, index }) => (
           <AppRow

@@ -66,7 +66,7 @@ export function StylesScreen() {
       title={t('styles.title')}
       list={{
         data: createRows(month),
-        initialNumToRender: 4,
+        initialNumToRender: 3,
         keyExtractor: (row) => row.cells.map((style) => style.id).join(),
         ListFooterComponent: <GroupFooter text={t('styles.monthlyFooter')} />,
         renderItem: ({ item: { header, cells }, index }) => (
