@@ -2,9 +2,14 @@
 
 /** Scales each text as Android's font scale would, up to the text's own limit. */
 export function enlargeText(fontScale) {
-  for (const element of document.querySelectorAll('[class*="css-text"], input')) {
+  for (const element of document.querySelectorAll(':is(main, .window, [aria-modal]) *')) {
+    const hasText = [...element.childNodes].some((node) => node.nodeType === Node.TEXT_NODE);
+    if (!hasText && element.tagName !== 'INPUT') continue;
     const fiberKey = Object.keys(element).find((key) => key.startsWith('__reactFiber'));
-    const props = element[fiberKey].return?.memoizedProps ?? {};
+    let fiber = element[fiberKey];
+    // react-native-web can put a provider between the Text component and its element.
+    while (fiber.return && !fiber.memoizedProps?.style?.flat) fiber = fiber.return;
+    const props = fiber.memoizedProps ?? {};
     const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
     if (fontFamily.includes('ionicons') || props.allowFontScaling === false) continue;
     const scale = Math.min(fontScale, props.maxFontSizeMultiplier ?? fontScale);
@@ -21,7 +26,7 @@ export function findClippedText() {
     const node = walker.currentNode;
     const element = node.parentElement;
     if (!element.checkVisibility({ visibilityProperty: true, opacityProperty: true })) continue;
-    if (element.closest('[aria-hidden="true"]:not(:has([class*="css-text"])), .system')) continue;
+    if (element.closest('.system, .keyboard')) continue;
     for (const word of node.textContent.matchAll(/[\p{L}\p{N}]+/gu)) {
       const range = document.createRange();
       range.setStart(node, word.index);

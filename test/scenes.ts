@@ -227,12 +227,32 @@ export const SCENES = {
   'paywall-success': createPurchaseScene('succeed'),
   'paywall-ad-closed': createAdScene('closed'),
   'paywall-ad-failed': createAdScene('failed'),
+  'paywall-ad-pass': createPaywallScene({
+    records: { entitlement: { adPassUntil: '2027-01-12T09:00:00' } },
+  }),
   'paywall-premium': createPaywallScene({ records: PREMIUM }),
   settings: createTileScene('settings'),
   disclosure: createTileScene('settings', { permissions: { accessibility: false } }, (phone) =>
     phone.getRow(phone.t('permissions.accessibility.title')).click(),
   ),
   'overlay-level': createOverlayScene('volUp'),
+  'overlay-level-full': async (phone) => {
+    await createOverlayScene('volUp')(phone);
+    await phone.simulator.setSystemVolume('media', 30);
+  },
+  'overlay-panel-landscape': async (phone) => {
+    const { width, height } = phone.page.viewportSize();
+    await phone.page.setViewportSize({ width: height, height: width });
+    await createOverlayScene('bubble', { mode: 'bubble', styleId: 'forest' })(phone);
+  },
+  'overlay-panel-message': async (phone) => {
+    await createOverlayScene(
+      'bubble',
+      { mode: 'bubble' },
+      { permissions: { accessibility: false } },
+    )(phone);
+    await phone.pressButton(phone.t('actions.lock'));
+  },
   'overlay-keyboard': async (phone) => {
     await phone.installWithOverlay({ posY: 1000, hideAfterSec: null });
     await phone.page.getByRole('textbox').click();

@@ -56,7 +56,7 @@ function Notes({ phone }: { phone: FakePhone }) {
   const openKeyboard = () =>
     phone.setKeyboardHeight(Math.round(innerHeight * KEYBOARD_HEIGHT_RATIO));
   return (
-    <div className="system layer app">
+    <div className="system layer app" dir="ltr">
       <div className="row">
         <h2 style={{ flex: 1 }}>Notes</h2>
         <button onClick={() => void phone.setKeyboardHeight(0)}>Hide keyboard</button>

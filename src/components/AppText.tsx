@@ -6,9 +6,12 @@ import { selectLanguage } from '../store/selectors';
 import type { ColorName } from '../theme/colors';
 import { getTextStyle, type TextVariant } from '../theme/typography';
 
-/** Titles are large already; beyond this factor single words would break across lines. */
-const MAX_TITLE_SCALE = 1.3;
-const TITLE_VARIANTS: TextVariant[] = ['largeTitle', 'title'];
+/** Titles are large already; beyond these font scales, single words would break across lines. */
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  largeTitle: 1.3,
+  title: 1.3,
+  subtitle: 1.6,
+};
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;
@@ -24,7 +27,7 @@ export function AppText(props: AppTextProps) {
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={TITLE_VARIANTS.includes(variant) ? MAX_TITLE_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       {...textProps}
       style={[
         getTextStyle(variant, language, isStrong),

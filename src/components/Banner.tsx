@@ -4,6 +4,7 @@ import { AppText } from './AppText';
 import { type Tone, TONES } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { useColors } from '../hooks/useColors';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 
 interface BannerProps {
@@ -16,6 +17,7 @@ interface BannerProps {
 
 export function Banner({ text, tone = 'destructive', icon = 'alert-circle', action }: BannerProps) {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const { fill, text: textColor } = TONES[tone];
   const frame = [
     styles.banner,
@@ -25,7 +27,11 @@ export function Banner({ text, tone = 'destructive', icon = 'alert-circle', acti
     <>
       <Icon name={icon} size={20} color={colors[textColor]} />
       <View style={styles.texts}>
-        <AppText variant="footnote" color={textColor} style={styles.text}>
+        <AppText
+          variant="footnote"
+          color={textColor}
+          style={isLargeText ? styles.largeText : styles.text}
+        >
           {text}
         </AppText>
         {action && (
@@ -67,5 +73,6 @@ const styles = StyleSheet.create({
   },
   texts: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 10 },
   text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  largeText: { width: '100%' },
   pressed: { opacity: 0.7 },
 });

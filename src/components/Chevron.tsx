@@ -1,6 +1,6 @@
-import { Icon } from './Icon';
 import { memo } from 'react';
 
+import { Icon } from './Icon';
 import { useColors } from '../hooks/useColors';
 import { useIsRightToLeft } from '../hooks/useRuntime';
 

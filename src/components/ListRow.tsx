@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { type IconSpec, IconSquare } from './IconSquare';
 import { SwitchFace } from './Switch';
 import { useColors } from '../hooks/useColors';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { playHaptic } from '../services/haptics';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
@@ -29,10 +30,13 @@ interface ListRowProps extends RowContent, Omit<PressableProps, 'children' | 'st
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, leading, value, isLocked, titleColor, trailing, ...rest } = props;
   const colors = useColors();
+  // Large text needs the icon's width, and can push the trailing control to a second line.
+  const isLargeText = useIsLargeText();
+  const rowStyle = [styles.row, isLargeText && styles.wrappingRow];
   const content = (
     <>
-      {icon ? <IconSquare {...icon} /> : leading}
-      <View style={styles.texts}>
+      {!isLargeText && (icon ? <IconSquare {...icon} /> : leading)}
+      <View style={[styles.texts, isLargeText && styles.wrappingTexts]}>
         <View style={styles.titles}>
           <AppText color={titleColor}>{title}</AppText>
           {subtitle && (
@@ -51,13 +55,13 @@ export function ListRow(props: ListRowProps) {
       {trailing}
     </>
   );
-  if (!rest.onPress) return <View style={styles.row}>{content}</View>;
+  if (!rest.onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Pressable
       role="button"
       {...rest}
       style={({ pressed }) => [
-        styles.row,
+        rowStyle,
         pressed && { backgroundColor: colors.pressed },
         rest.disabled && styles.disabled,
       ]}
@@ -68,7 +72,8 @@ export function ListRow(props: ListRowProps) {
 }
 
 export function LinkRow(props: RowContent & { onPress(): void }) {
-  return <ListRow {...props} trailing={<Chevron />} />;
+  const isLargeText = useIsLargeText();
+  return <ListRow {...props} trailing={!isLargeText && <Chevron />} />;
 }
 
 interface SwitchRowProps extends RowContent {
@@ -120,13 +125,17 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   texts: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
+  wrappingRow: { flexWrap: 'wrap' },
+  wrappingTexts: { flexBasis: 'auto', maxWidth: '100%' },
   titles: { flexShrink: 1, maxWidth: '100%' },
   value: { flexShrink: 1, maxWidth: '100%' },
   disabled: { opacity: 0.5 },

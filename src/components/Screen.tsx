@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactNode, type Ref, useContext } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   FlatList,
@@ -118,7 +118,7 @@ type ListProps<Item> = Pick<
   | 'windowSize'
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
-> & { ref?: Ref<FlatList<Item>> };
+>;
 
 /** A screen around a virtualized list. `children` is drawn above the first item. */
 export function ListScreen<Item>({ list, ...props }: ScreenProps & { list: ListProps<Item> }) {

@@ -453,7 +453,7 @@ export const ar: ArabicCatalog<typeof en> = {
     newTitle: 'جدول جديد',
     editTitle: 'تعديل الجدول',
     name: 'الاسم',
-    namePlaceholder: 'مثل: الليل أو العمل',
+    namePlaceholder: 'مثل: الليل',
     trigger: 'متى',
     triggers: { time: 'فترة زمنية', headphones: 'السماعات' },
     start: 'البداية',

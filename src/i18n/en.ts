@@ -402,7 +402,7 @@ export const en = {
     newTitle: 'New Schedule',
     editTitle: 'Edit Schedule',
     name: 'Name',
-    namePlaceholder: 'Such as Night or Work',
+    namePlaceholder: 'Such as Night',
     trigger: 'When',
     triggers: { time: 'Time range', headphones: 'Headphones' },
     start: 'Start',

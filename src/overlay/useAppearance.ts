@@ -1,6 +1,6 @@
-import { type Appearance, getAppearance } from './appearance';
 import { useDeferredValue } from 'react';
 
+import { type Appearance, getAppearance } from './appearance';
 import type { StyleId } from '../domain/styles';
 import { useAppState } from '../hooks/useRuntime';
 

@@ -2,8 +2,6 @@ export const SPACING = { xs: 4, sm: 8, md: 16, lg: 24, xl: 32, xxl: 48 };
 export const RADII = { icon: 7, group: 12, sheet: 16, card: 20, pill: 999 };
 export const GROUP_GAP = 20;
 export const MIN_TOUCH_SIZE = 48;
-/** From this system font scale, side-by-side layouts stack. */
-export const LARGE_FONT_SCALE = 1.25;
 export const THUMB_SHADOW = '0px 2px 6px rgba(0,0,0,0.22), 0px 0px 1px rgba(0,0,0,0.3)';
 
 /** The threshold ends a spring once its motion is below a pixel, so that rendering can pause. */

@@ -30,6 +30,12 @@ async function findSeriousViolations(page) {
     );
 }
 
+test('the audit enlarges text and finds a word that no longer fits', async ({ phone, page }) => {
+  await SCENES.settings(phone);
+  await phone.enlargeText(6);
+  expect(await page.evaluate(findClippedText)).toContain('Accessibility');
+});
+
 for (const [language, colorScheme] of [
   ['en', 'light'],
   ['ar', 'dark'],

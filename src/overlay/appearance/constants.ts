@@ -1,5 +1,7 @@
+import { WINDOW_PADDING } from '../../domain/geometry';
+
 /** How far a glow or shadow may extend outside a component's layout box, in dp. */
-export const GLOW_MARGIN = 8;
+export const GLOW_MARGIN = WINDOW_PADDING;
 
 /** The side of the square coordinate system of keys, thumbs, motifs and backdrops. */
 export const BOX_SIZE = 100;

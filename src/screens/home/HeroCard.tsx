@@ -1,15 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MiniPhone } from './MiniPhone';
 import { AppText } from '../../components/AppText';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Switch } from '../../components/Switch';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { type OverlayStatus, selectOverlayStatus } from '../../store/selectors';
 import type { ColorName } from '../../theme/colors';
-import { LARGE_FONT_SCALE, RADII, SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 
 const MODES = ['edge', 'bubble'] as const;
 
@@ -25,7 +26,7 @@ export function HeroCard() {
   const { store, device } = useRuntime();
   const status = useAppState(selectOverlayStatus);
   const mode = useAppState((state) => state.records.overlayConfig.mode);
-  const isStacked = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const isStacked = useIsLargeText();
 
   function setEnabled(enabled: boolean) {
     void store.updateRecord('overlayConfig', { enabled });

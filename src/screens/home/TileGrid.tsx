@@ -6,8 +6,9 @@ import { type Tile, TILES } from './tiles';
 import { AppText } from '../../components/AppText';
 import { IconSquare } from '../../components/IconSquare';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
-import { LARGE_FONT_SCALE, RADII, SPACING } from '../../theme/metrics';
+import { RADII, SPACING } from '../../theme/metrics';
 
 const MAX_COMPACT_WIDTH = 350;
 
@@ -16,8 +17,8 @@ function TileButton({ tile }: { tile: Tile }) {
   const navigation = useNavigation();
   const { store } = useRuntime();
   const colors = useColors();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width <= MAX_COMPACT_WIDTH;
+  const isLargeText = useIsLargeText();
+  const isCompact = useWindowDimensions().width <= MAX_COMPACT_WIDTH;
   const summary = useAppState((state) => tile.getSummary(state, t));
   return (
     <Pressable
@@ -26,7 +27,7 @@ function TileButton({ tile }: { tile: Tile }) {
       style={({ pressed }) => [
         styles.tile,
         isCompact && styles.compactTile,
-        fontScale >= LARGE_FONT_SCALE && styles.fullWidthTile,
+        isLargeText && styles.fullWidthTile,
         { backgroundColor: pressed ? colors.pressed : colors.group },
       ]}
     >

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { IconSquare } from '../../components/IconSquare';
 import { useColors } from '../../hooks/useColors';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { usePermissionRequest } from '../../navigation/usePermissionRequest';
 import { SPACING } from '../../theme/metrics';
@@ -16,6 +17,7 @@ export function PermissionCard({ name }: { name: CorePermission }) {
   const { t } = useTranslation();
   const { device } = useRuntime();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const requestPermission = usePermissionRequest();
   const isGranted = useAppState((state) => state.permissions[name]);
   const [wasRequested, setWasRequested] = useState(false);
@@ -26,7 +28,7 @@ export function PermissionCard({ name }: { name: CorePermission }) {
   return (
     <View role="group" aria-label={title} style={[styles.card, { backgroundColor: colors.group }]}>
       <View style={styles.summary}>
-        <IconSquare {...PERMISSION_ICONS[name]} size={40} />
+        {!isLargeText && <IconSquare {...PERMISSION_ICONS[name]} size={40} />}
         <View style={styles.texts}>
           <AppText variant="headline">{title}</AppText>
           <AppText variant="footnote" color="secondaryText">

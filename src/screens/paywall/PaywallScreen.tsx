@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Offer } from './Offer';
 import { BenefitList, StyleShowcase } from './Showcase';
@@ -40,14 +41,19 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           <Offer onUnlocked={() => setIsJustUnlocked(true)} />
         </>
       ) : (
-        <EmptyState
-          icon="checkmark-circle"
-          iconColor="green"
-          title={t(isJustUnlocked ? 'paywall.successTitle' : 'paywall.activeTitle')}
-          body={tierText || undefined}
-        >
-          <Button label={t('common.continue')} onPress={navigation.goBack} />
-        </EmptyState>
+        <>
+          <View>
+            <EmptyState
+              icon="checkmark-circle"
+              iconColor="green"
+              title={t(isJustUnlocked ? 'paywall.successTitle' : 'paywall.activeTitle')}
+              body={tierText || undefined}
+            >
+              <Button label={t('common.continue')} onPress={navigation.goBack} />
+            </EmptyState>
+          </View>
+          <BenefitList />
+        </>
       )}
     </Screen>
   );

@@ -9,10 +9,9 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
 interface SearchFieldProps {
   query: string;
   onChange(query: string): void;
-  onFocus(): void;
 }
 
-export function SearchField({ query, onChange, onFocus }: SearchFieldProps) {
+export function SearchField({ query, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
   const colors = useColors();
   return (
@@ -27,7 +26,6 @@ export function SearchField({ query, onChange, onFocus }: SearchFieldProps) {
         enterKeyHint="search"
         style={styles.input}
         onChangeText={onChange}
-        onFocus={onFocus}
       />
       {query !== '' && (
         <Pressable

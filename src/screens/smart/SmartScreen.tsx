@@ -1,6 +1,6 @@
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppRow } from './AppRow';
 import { AutoHideGroup } from './AutoHideGroup';
@@ -16,9 +16,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useListGate } from '../../navigation/useListGate';
 import { PermissionBanner } from '../common/PermissionBanner';
 
-/** The search field's offset does not include the large title above the sections. */
-const LARGE_TITLE_HEIGHT = 46;
-
 export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
   const { t } = useTranslation();
   const { device } = useRuntime();
@@ -31,8 +28,6 @@ export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
   );
   const { result: apps, reload } = useAsyncResult(loadApps);
   const [query, setQuery] = useState('');
-  const listRef = useRef<FlatList<AppEntry>>(null);
-  const [searchOffset, setSearchOffset] = useState(0);
 
   const entries = useMemo(
     () => (Array.isArray(apps) ? createAppEntries(apps, rules) : []),
@@ -73,7 +68,6 @@ export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
     <ListScreen
       title={t('smart.title')}
       list={{
-        ref: listRef,
         data: matches,
         // Keyed by position, so that a keystroke updates the mounted rows and mounts no new ones.
         keyExtractor: (_entry, index) => String(index),
@@ -91,20 +85,19 @@ export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
         ),
       }}
     >
-      <PermissionBanner name="accessibility" text={t('smart.accessibilityMissing')} />
-      {activeRules.some((rule) => rule.brightnessPct !== null) && (
-        <PermissionBanner name="writeSettings" />
+      {/* During a search the field moves to the top, so that the results are above the keyboard. */}
+      {query === '' && (
+        <>
+          <PermissionBanner name="accessibility" text={t('smart.accessibilityMissing')} />
+          {activeRules.some((rule) => rule.brightnessPct !== null) && (
+            <PermissionBanner name="writeSettings" />
+          )}
+          <AutoHideGroup />
+        </>
       )}
-      <AutoHideGroup />
-      <View onLayout={({ nativeEvent }) => setSearchOffset(nativeEvent.layout.y)}>
+      <View>
         <GroupHeader text={t('smart.apps')} />
-        <SearchField
-          query={query}
-          onChange={setQuery}
-          onFocus={() =>
-            listRef.current?.scrollToOffset({ offset: searchOffset + LARGE_TITLE_HEIGHT })
-          }
-        />
+        <SearchField query={query} onChange={setQuery} />
       </View>
     </ListScreen>
   );
