@@ -31,7 +31,7 @@ export function AppText(props: AppTextProps) {
       {...textProps}
       style={[
         getTextStyle(variant, language, isStrong),
-        { color: colors[color], writingDirection: language === 'ar' ? 'rtl' : 'ltr' },
+        { color: colors[color] },
         isCentered && { textAlign: 'center' },
         style,
       ]}

@@ -6,7 +6,7 @@ import { OverlayButton } from './OverlayButton';
 import { OverlayText } from './OverlayText';
 import { useAppearance } from './useAppearance';
 import type { Message } from '../domain/messages';
-import { useRuntime } from '../hooks/useRuntime';
+import { useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
 import { formatMessage } from '../i18n/format';
 import type { Runtime } from '../runtime/runtime';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
@@ -30,26 +30,42 @@ function getMessageAction({ kind }: Message, { actions, device, popover, volume 
   }
 }
 
-export function MessageCard({ message, width }: { message: Message; width: number }) {
+interface MessageCardProps {
+  message: Message;
+  width: number;
+  /** Adds a Close button. */
+  onDismiss?(): void;
+}
+
+export function MessageCard({ message, width, onDismiss }: MessageCardProps) {
   const { t } = useTranslation();
   const appearance = useAppearance();
+  const isRightToLeft = useIsRightToLeft();
   const action = getMessageAction(message, useRuntime());
+
+  const renderButton = (label: string, onPress: () => void) => (
+    <OverlayButton
+      label={label}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: appearance.surface.controlColor }]}
+    >
+      <OverlayText appearance={appearance} variant="subhead" isStrong isCentered>
+        {label}
+      </OverlayText>
+    </OverlayButton>
+  );
+
   return (
     <View testID="overlay-message" role="alert" aria-live="polite" style={{ width }}>
       <SurfaceFace appearance={appearance} radius={RADII.sheet} style={styles.card}>
         <OverlayText appearance={appearance} variant="subhead" isCentered>
           {formatMessage(message, t)}
         </OverlayText>
-        {action && (
-          <OverlayButton
-            label={t(`messages.${action.name}`)}
-            onPress={action.run}
-            style={[styles.button, { backgroundColor: appearance.surface.controlColor }]}
-          >
-            <OverlayText appearance={appearance} variant="subhead" isStrong isCentered>
-              {t(`messages.${action.name}`)}
-            </OverlayText>
-          </OverlayButton>
+        {(action || onDismiss) && (
+          <View style={[styles.buttons, isRightToLeft && styles.reversed]}>
+            {onDismiss && renderButton(t('common.close'), onDismiss)}
+            {action && renderButton(t(`messages.${action.name}`), action.run)}
+          </View>
         )}
       </SurfaceFace>
     </View>
@@ -58,5 +74,12 @@ export function MessageCard({ message, width }: { message: Message; width: numbe
 
 const styles = StyleSheet.create({
   card: { padding: 12, gap: SPACING.sm },
-  button: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: RADII.group },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  reversed: { flexDirection: 'row-reverse' },
+  button: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    borderRadius: RADII.group,
+  },
 });

@@ -8,7 +8,7 @@ import { ShortcutGrid } from './ShortcutGrid';
 import { useAppearance } from './useAppearance';
 import { getUsableArea } from '../domain/geometry';
 import type { Message } from '../domain/messages';
-import { useAppState, useRuntime } from '../hooks/useRuntime';
+import { useAppState, useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
 import { RADII, SPACING } from '../theme/metrics';
 
 export const PANEL_PADDING = 12;
@@ -18,6 +18,7 @@ const WIDE_PANEL_WIDTH = 2 * PANEL_BAR_WIDTH + 3 * PANEL_PADDING;
 
 export function Panel({ message }: { message: Message | null }) {
   const { popover } = useRuntime();
+  const isRightToLeft = useIsRightToLeft();
   const area = useAppState((state) => getUsableArea(state.display));
   const barIds = useAppState(({ records }) =>
     records.panelBars.filter((bar) => bar.visible).map((bar) => bar.id),
@@ -25,13 +26,19 @@ export function Panel({ message }: { message: Message | null }) {
   const isWide = area.height < MIN_STACKED_HEIGHT && area.width >= WIDE_PANEL_WIDTH;
   const width = isWide ? WIDE_PANEL_WIDTH : PANEL_BAR_WIDTH + 2 * PANEL_PADDING;
 
-  // The message lies over the shortcuts, so that no bar moves under the finger.
+  // The message takes the place of the shortcuts, so that no bar moves under the finger.
   return (
     <View testID="overlay-panel" style={{ width }}>
       <SurfaceFace appearance={useAppearance()} radius={RADII.card}>
         <ScrollView
           style={{ maxHeight: area.height }}
-          contentContainerStyle={[styles.content, isWide && styles.wideContent]}
+          contentContainerStyle={[
+            styles.content,
+            isWide && {
+              flexDirection: isRightToLeft ? 'row-reverse' : 'row',
+              alignItems: 'center',
+            },
+          ]}
           onScrollBeginDrag={popover.beginTouch}
           onScrollEndDrag={popover.endTouch}
         >
@@ -40,14 +47,18 @@ export function Panel({ message }: { message: Message | null }) {
               <PanelBar key={barId} barId={barId} />
             ))}
           </View>
-          <View style={message && styles.covered}>
+          <View aria-hidden={message !== null} style={message && styles.covered}>
             <ShortcutGrid />
           </View>
         </ScrollView>
       </SurfaceFace>
       {message && (
-        <View style={styles.message}>
-          <MessageCard message={message} width={PANEL_BAR_WIDTH} />
+        <View style={[styles.message, { [isRightToLeft ? 'left' : 'right']: PANEL_PADDING }]}>
+          <MessageCard
+            message={message}
+            width={PANEL_BAR_WIDTH}
+            onDismiss={popover.dismissMessage}
+          />
         </View>
       )}
     </View>
@@ -56,7 +67,6 @@ export function Panel({ message }: { message: Message | null }) {
 
 const styles = StyleSheet.create({
   content: { padding: PANEL_PADDING, rowGap: SPACING.xs, columnGap: PANEL_PADDING },
-  wideContent: { flexDirection: 'row', alignItems: 'center' },
-  covered: { opacity: 0.25, pointerEvents: 'none' },
-  message: { position: 'absolute', right: PANEL_PADDING, bottom: PANEL_PADDING },
+  covered: { opacity: 0, pointerEvents: 'none' },
+  message: { position: 'absolute', bottom: PANEL_PADDING },
 });

@@ -60,7 +60,7 @@ export function PanelBarFace({ barId }: { barId: PanelBarId }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { width: PANEL_BAR_WIDTH, gap: 2, paddingBottom: 6 },
+  bar: { width: PANEL_BAR_WIDTH, minHeight: 54, gap: 2 },
   labels: {
     flexDirection: 'row',
     alignItems: 'center',

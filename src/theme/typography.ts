@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 import type { Language } from '../domain/records';
 
@@ -28,15 +28,32 @@ const ARABIC_LINE_HEIGHT_RATIO = 1.55;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
 
+function createTextStyle(variant: TextVariant, language: Language, isStrong: boolean): TextStyle {
+  const { fontSize, lineHeight, weight, letterSpacing } = TEXT_VARIANTS[variant];
+  const fontFamily = FONT_FAMILIES[language][isStrong ? 'semibold' : weight];
+  // Tracking would break the joins between Arabic letters.
+  return language === 'ar'
+    ? {
+        fontFamily,
+        fontSize,
+        lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO),
+        writingDirection: 'rtl',
+      }
+    : { fontFamily, fontSize, lineHeight, letterSpacing, writingDirection: 'ltr' };
+}
+
+const textStyles = new Map<string, TextStyle>();
+
+/** Returns the same object for the same arguments, which spares each text a style comparison. */
 export function getTextStyle(
   variant: TextVariant,
   language: Language,
   isStrong = false,
 ): TextStyle {
-  const { fontSize, lineHeight, weight, letterSpacing } = TEXT_VARIANTS[variant];
-  const fontFamily = FONT_FAMILIES[language][isStrong ? 'semibold' : weight];
-  // Tracking would break the joins between Arabic letters.
-  return language === 'ar'
-    ? { fontFamily, fontSize, lineHeight: Math.round(fontSize * ARABIC_LINE_HEIGHT_RATIO) }
-    : { fontFamily, fontSize, lineHeight, letterSpacing };
+  const key = `${variant}:${language}:${isStrong}`;
+  const style =
+    textStyles.get(key) ??
+    StyleSheet.create({ text: createTextStyle(variant, language, isStrong) }).text;
+  textStyles.set(key, style);
+  return style;
 }

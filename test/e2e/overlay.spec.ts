@@ -131,6 +131,14 @@ test.describe('the panel', () => {
     await expect.poll(async () => (await phone.simulator.getState()).isFlashlightOn).toBe(true);
   });
 
+  test('gives the shortcuts back when a message is closed', async ({ phone }) => {
+    await openPanel(phone);
+    await phone.pressButton('Vibrate');
+    await phone.pressButton('Close');
+    await phone.pressButton('Vibrate');
+    await expect(phone.getText('The ringer is on')).toBeVisible();
+  });
+
   test('opens the Paywall from a locked bar', async ({ phone }) => {
     await openPanel(phone);
     await phone.pressButton('Boost, needs Premium');
