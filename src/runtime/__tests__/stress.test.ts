@@ -2,7 +2,7 @@ import { runStress } from '../../../test/stress';
 
 const EVENT_COUNT = Number(process.env.STRESS_EVENT_COUNT ?? 3000);
 const SEED = Number(process.env.STRESS_SEED ?? 20270110);
-/** The runtime has 11 restartable timers and one alarm. The rest are the fake's late events. */
+/** Room for the runtime's fixed set of timers, its alarm, and the fake's late events. */
 const MAX_TIMER_COUNT = 40;
 const TIMEOUT_MS = 30 * 60 * 1000;
 
