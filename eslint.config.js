@@ -55,15 +55,13 @@ module.exports = defineConfig([
   expoConfig,
   {
     rules: {
+      curly: ['error', 'multi-line'],
       'import/order': [
         'error',
         {
-          groups: [
-            ['builtin', 'external'],
-            ['parent', 'sibling', 'index'],
-          ],
+          groups: [['builtin', 'external'], 'parent', ['sibling', 'index']],
           alphabetize: { order: 'asc', caseInsensitive: true },
-          'newlines-between': 'always',
+          'newlines-between': 'ignore',
         },
       ],
     },

@@ -1,3 +1,6 @@
+import type { PermissionName, VolumeStream } from '../src/domain/deviceState';
+import { clamp } from '../src/domain/math';
+import type { Command, Device } from '../src/services/device';
 import { getIndexKey, readVolume } from './fakes/audioApi';
 import { createFakeClock, flushPromises } from './fakes/clock';
 import { createEmitter } from './fakes/emitter';
@@ -9,9 +12,6 @@ import {
   type PhoneState,
 } from './fakes/phoneState';
 import { createFakeProcess, type FakeProcess } from './fakes/process';
-import type { PermissionName, VolumeStream } from '../src/domain/deviceState';
-import { clamp } from '../src/domain/math';
-import type { Command, Device } from '../src/services/device';
 
 export interface FakePhoneOptions extends PhoneOptions {
   /** A local ISO time without an offset. */

@@ -1,11 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { createFakeBilling } from './billing.fake';
 import { createNativeDevice } from '../modules/azrar-device';
 import { SystemTimePicker } from '../src/components/SystemTimePicker';
 import { createApp } from '../src/createApp';
 import { registerApp } from '../src/registerApp';
 import { createFakeAds } from '../test/ads.fake';
+import { createFakeBilling } from './billing.fake';
 import { FakeBanner } from './fakes/FakeBanner';
 
 const device = createNativeDevice();

@@ -1,8 +1,8 @@
 import { test as base, expect } from '@playwright/test';
 
+import { createI18n } from '../src/i18n';
 import { buildOptions, NOTES } from './fixtures';
 import { enlargeText } from './layoutAudit';
-import { createI18n } from '../src/i18n';
 
 export { expect };
 

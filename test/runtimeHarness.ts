@@ -1,10 +1,10 @@
-import { createFakeAds } from './ads.fake';
-import { buildOptions } from './fixtures';
 import { flushPromises } from '../dev/fakes/clock';
 import { createEnvironment } from '../dev/fakes/environment';
 import { createControlsController } from '../src/overlay/controlsController';
 import { startRuntime } from '../src/runtime/runtime';
 import { selectGroupLayout } from '../src/store/selectors';
+import { createFakeAds } from './ads.fake';
+import { buildOptions } from './fixtures';
 
 const ORIGIN = { x: 0, y: 0 };
 

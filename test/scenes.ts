@@ -1,5 +1,6 @@
 /** Every screen and state. The screenshots and the presentation tests visit each one. */
 import {
+  AZRAR,
   buildAppRule,
   buildChildLimit,
   buildHeadphonesSchedule,
@@ -99,6 +100,13 @@ function createAppListScene(phoneState, faults = {}) {
   };
 }
 
+async function restartWithCapabilities({ simulator }, change) {
+  const { capabilities } = await simulator.getState();
+  await simulator.setPhoneState({ capabilities: { ...capabilities, ...change } });
+  await simulator.restartProcess();
+  await simulator.setForegroundApp(AZRAR);
+}
+
 const scrollToRow = (key) => (phone) => phone.getText(phone.t(key)).scrollIntoViewIfNeeded();
 const pressButton = (key) => (phone) => phone.pressButton(phone.t(key));
 
@@ -130,13 +138,8 @@ export const SCENES = {
   },
   'read-failure': async (phone) => {
     await phone.install();
-    const { capabilities } = await phone.simulator.getState();
-    await phone.simulator.setPhoneState({
-      capabilities: { ...capabilities, systemLanguage: phone.language },
-    });
     await phone.simulator.setStorageFaults({ isReadFailing: true });
-    await phone.simulator.restartProcess();
-    await phone.simulator.setForegroundApp('app.azrar');
+    await restartWithCapabilities(phone, { systemLanguage: phone.language });
   },
   editor: createTileScene('editor'),
   'editor-color': createTileScene('editor', {}, async (phone) => {
@@ -166,7 +169,8 @@ export const SCENES = {
     phone.page.getByRole('textbox').fill('123'),
   ),
   'smart-empty': createAppListScene({ installedApps: [] }),
-  'smart-failure': createAppListScene({}, { failsAppList: true }),
+  'smart-loading': createAppListScene({}, { appList: 'pending' }),
+  'smart-failure': createAppListScene({}, { appList: 'failing' }),
   'app-rule': createTileScene(
     'smart',
     { permissions: { writeSettings: false }, records: { appRules: APP_RULES } },
@@ -218,6 +222,11 @@ export const SCENES = {
     permissions: { accessibility: false },
     records: { ...PREMIUM, extrasSettings: { proximityOff: true } },
   }),
+  'extras-no-sensor': async (phone) => {
+    await phone.install({ records: PREMIUM });
+    await restartWithCapabilities(phone, { hasProximitySensor: false, canRequestWidget: false });
+    await phone.openTile('extras');
+  },
   paywall: createPaywallScene(),
   'paywall-loading': createPaywallScene({ billingMode: 'slow' }),
   'paywall-offline': createPaywallScene({ billingMode: 'offline' }),

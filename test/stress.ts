@@ -1,5 +1,10 @@
 import * as fc from 'fast-check';
 
+import { flushPromises } from '../dev/fakes/clock';
+import { isSameJson, upsertItem } from '../src/domain/collections';
+import { ACTION_IDS, GESTURE_IDS, RECORD_NAMES, TARGET_IDS } from '../src/domain/records';
+import { HOUR_MS } from '../src/domain/time';
+import { loadRecord } from '../src/store/persistence';
 import {
   AZRAR,
   buildAppRule,
@@ -11,11 +16,6 @@ import {
   VIDEO,
 } from './fixtures';
 import { startAppWithOverlay } from './runtimeHarness';
-import { flushPromises } from '../dev/fakes/clock';
-import { isSameJson, upsertItem } from '../src/domain/collections';
-import { ACTION_IDS, GESTURE_IDS, RECORD_NAMES, TARGET_IDS } from '../src/domain/records';
-import { HOUR_MS } from '../src/domain/time';
-import { loadRecord } from '../src/store/persistence';
 
 const LIMIT_INDEX = 7;
 const BATCH_SIZE = 5000;

@@ -1,7 +1,7 @@
-import type { PhoneState } from './phoneState';
 import type { VolumeLevel, VolumeStream } from '../../src/domain/deviceState';
 import { clamp } from '../../src/domain/math';
 import type { Device } from '../../src/services/device';
+import type { PhoneState } from './phoneState';
 
 /** Not the app's own five bands, so that tests exercise the interpolation. */
 const EQUALIZER_LAYOUT = {

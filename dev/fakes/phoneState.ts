@@ -1,4 +1,3 @@
-import { AZRAR_PACKAGE, INSTALLED_APPS } from './installedApps';
 import type {
   Brightness,
   Capabilities,
@@ -15,6 +14,7 @@ import type {
   WindowFrame,
   WindowId,
 } from '../../src/services/device';
+import { AZRAR_PACKAGE, INSTALLED_APPS } from './installedApps';
 
 export interface PhoneOptions {
   maxIndex?: number;
@@ -71,7 +71,7 @@ export function createPhoneState({ maxIndex = 30, permissions }: PhoneOptions) {
       refusesBoost: false,
       refusesEqualizer: false,
       refusesGlobalActions: false,
-      failsAppList: false,
+      appList: 'ready' as 'ready' | 'pending' | 'failing',
       flashlight: 'ready' as 'ready' | 'busy' | 'missing',
       /** How long the index lags behind a route change. */
       routeDelayMs: 0,

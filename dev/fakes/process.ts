@@ -1,9 +1,9 @@
+import type { Command, Device } from '../../src/services/device';
 import { createAudioApi } from './audioApi';
 import type { FakeClock } from './clock';
 import { createEmitter } from './emitter';
 import type { PhoneState } from './phoneState';
 import { createQueryApi, createSystemApi } from './systemApi';
-import type { Command, Device } from '../../src/services/device';
 
 /** Android reports a volume change this late while the app is in the background. */
 const VOLUME_EVENT_DELAY_MS = 500;

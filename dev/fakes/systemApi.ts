@@ -1,6 +1,6 @@
+import type { Device, GlobalAction, GlobalActionResult } from '../../src/services/device';
 import { AZRAR_PACKAGE, createIconUri, GAME_PACKAGE, VIDEO_PACKAGE } from './installedApps';
 import type { PhoneState } from './phoneState';
-import type { Device, GlobalAction, GlobalActionResult } from '../../src/services/device';
 
 const WALLPAPER_PALETTE = { accent: '#4F6BC4', container: '#DBE1FF', onContainer: '#00174B' };
 
@@ -34,7 +34,8 @@ export function createQueryApi(state: PhoneState) {
       return { packageName, isGame: packageName === GAME_PACKAGE };
     },
     async getInstalledApps() {
-      if (state.faults.failsAppList) throw new Error('The package manager did not answer');
+      if (state.faults.appList === 'pending') await new Promise(() => undefined);
+      if (state.faults.appList === 'failing') throw new Error('The package manager did not answer');
       return state.installedApps.map(({ packageName, label }) => ({ packageName, label }));
     },
     async getAppIconUri(packageName) {

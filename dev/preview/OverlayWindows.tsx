@@ -47,8 +47,9 @@ export function OverlayWindows({ phone, app }: Session) {
   useEffect(() => {
     function reportOutsideTouch({ target }: PointerEvent) {
       const isOutside = target instanceof Element && !target.closest('.window');
-      if (isOutside && phone.state.overlay?.isPopoverVisible)
+      if (isOutside && phone.state.overlay?.isPopoverVisible) {
         void phone.emitEvent('onOutsideTouch');
+      }
     }
     document.addEventListener('pointerdown', reportOutsideTouch, true);
     return () => document.removeEventListener('pointerdown', reportOutsideTouch, true);

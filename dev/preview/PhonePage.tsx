@@ -2,13 +2,13 @@ import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
+import { AZRAR_PACKAGE } from '../fakes/installedApps';
 import { OverlayWindows } from './OverlayWindows';
 import type { Session } from './session';
 import { StandInAd } from './StandInAd';
 import { ForegroundApp, Keyboard } from './StandInApps';
 import { SystemUi } from './SystemUi';
 import { usePhoneState } from './usePhoneState';
-import { AZRAR_PACKAGE } from '../fakes/installedApps';
 
 function Activity({ phone, app }: Session) {
   const isAlive = usePhoneState(phone, (state) => state.isActivityAlive);

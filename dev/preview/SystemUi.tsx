@@ -30,8 +30,9 @@ function SystemPage({ phone }: { phone: FakePhone }) {
   if (!page) return null;
 
   function closePage(isGranted?: boolean) {
-    if (page && isPermissionPage(page) && isGranted !== undefined)
+    if (page && isPermissionPage(page) && isGranted !== undefined) {
       void phone.setPermission(page, isGranted);
+    }
     void phone.setState({ systemPage: null });
   }
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useRef, useState } from 'react';
 
-import type { Simulator } from './simulator';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import { AZRAR_PACKAGE, GAME_PACKAGE, NOTES_PACKAGE, VIDEO_PACKAGE } from '../fakes/installedApps';
+import type { Simulator } from './simulator';
 
 type Control = [label: string, run: (simulator: Simulator) => unknown];
 

@@ -1,4 +1,3 @@
-import { TextTimePicker } from './TextTimePicker';
 import { type App, createApp } from '../../src/createApp';
 import { unavailableAds } from '../../src/services/ads';
 import { unavailableBilling } from '../../src/services/billing';
@@ -6,6 +5,7 @@ import { createFakeAds, type FakeAds } from '../../test/ads.fake';
 import { createEnvironment, type Environment, type EnvironmentOptions } from '../fakes/environment';
 import { FakeBanner } from '../fakes/FakeBanner';
 import type { PhoneState } from '../fakes/phoneState';
+import { TextTimePicker } from './TextTimePicker';
 
 export interface SessionOptions extends Partial<EnvironmentOptions> {
   /** Uses the release build's billing and ads adapters. */

@@ -2,6 +2,15 @@ import { flushSync } from 'react-dom';
 import { Dimensions } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 
+import type { PermissionName, VolumeStream } from '../../src/domain/deviceState';
+import type { RecordName } from '../../src/domain/records';
+import type { RewardOutcome } from '../../src/services/ads';
+import type { Command } from '../../src/services/device';
+import { loadRecord } from '../../src/store/persistence';
+import type { BillingMode } from '../billing.fake';
+import { flushPromises } from '../fakes/clock';
+import type { PhoneState } from '../fakes/phoneState';
+import type { FakeStorage } from '../fakes/storage';
 import {
   createInstallation,
   getViewportDisplay,
@@ -12,15 +21,6 @@ import {
   startSession,
   stopSession,
 } from './session';
-import type { PermissionName, VolumeStream } from '../../src/domain/deviceState';
-import type { RecordName } from '../../src/domain/records';
-import type { RewardOutcome } from '../../src/services/ads';
-import type { Command } from '../../src/services/device';
-import { loadRecord } from '../../src/store/persistence';
-import type { BillingMode } from '../billing.fake';
-import { flushPromises } from '../fakes/clock';
-import type { PhoneState } from '../fakes/phoneState';
-import type { FakeStorage } from '../fakes/storage';
 
 export type Simulator = ReturnType<typeof createSimulator>;
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { useColors } from '../hooks/useColors';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 export const TONES = {
   accent: { fill: 'accentTint', text: 'accentText' },

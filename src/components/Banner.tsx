@@ -1,11 +1,11 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { type Tone, TONES } from './Badge';
-import { Icon, type IconName } from './Icon';
 import { useColors } from '../hooks/useColors';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { type Tone, TONES } from './Badge';
+import { Icon, type IconName } from './Icon';
 
 interface BannerProps {
   text: string;

@@ -1,11 +1,11 @@
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { useColors } from '../hooks/useColors';
 import { playHaptic } from '../services/haptics';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 const VARIANTS = {
   filled: { fill: 'accentFill', text: 'onFill' },

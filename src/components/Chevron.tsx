@@ -1,8 +1,8 @@
 import { memo } from 'react';
 
-import { Icon } from './Icon';
 import { useColors } from '../hooks/useColors';
 import { useIsRightToLeft } from '../hooks/useRuntime';
+import { Icon } from './Icon';
 
 /** Points in the reading direction. */
 export const Chevron = memo(function Chevron() {

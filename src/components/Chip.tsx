@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { useColors } from '../hooks/useColors';
 import { playHaptic } from '../services/haptics';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
 
 interface ChipProps {
   label: string;

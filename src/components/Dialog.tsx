@@ -2,10 +2,10 @@ import { createContext, type ReactNode, useCallback, useContext, useState } from
 import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { ModalLayer } from './ModalLayer';
 import { useColors } from '../hooks/useColors';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { ModalLayer } from './ModalLayer';
 
 interface DialogRequest {
   title: string;

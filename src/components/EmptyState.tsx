@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { useColors } from '../hooks/useColors';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps {
   icon: IconName;

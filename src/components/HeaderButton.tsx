@@ -1,9 +1,9 @@
 import { Pressable, StyleSheet } from 'react-native';
 
-import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
 import { useColors } from '../hooks/useColors';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface HeaderButtonProps {
   label: string;

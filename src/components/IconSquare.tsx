@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from './Icon';
 import { useColors } from '../hooks/useColors';
 import type { ColorName } from '../theme/colors';
+import { Icon, type IconName } from './Icon';
 
 export interface IconSpec {
   name: IconName;

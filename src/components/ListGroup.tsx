@@ -1,9 +1,9 @@
 import { Children, Fragment, isValidElement, memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { useColors } from '../hooks/useColors';
 import { RADII, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
 
 export function GroupHeader({ text }: { text: string }) {
   return (

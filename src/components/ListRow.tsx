@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
-import { Chevron } from './Chevron';
-import { Icon } from './Icon';
-import { type IconSpec, IconSquare } from './IconSquare';
-import { SwitchFace } from './Switch';
 import { useColors } from '../hooks/useColors';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { playHaptic } from '../services/haptics';
 import type { ColorName } from '../theme/colors';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Chevron } from './Chevron';
+import { Icon } from './Icon';
+import { type IconSpec, IconSquare } from './IconSquare';
+import { SwitchFace } from './Switch';
 
 interface RowContent {
   title: string;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Wallpaper } from './Wallpaper';
 import type { Size } from '../domain/geometry';
+import { Wallpaper } from './Wallpaper';
 
 const BEZEL_COLOR = '#16161A';
 

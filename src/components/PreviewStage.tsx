@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Wallpaper } from './Wallpaper';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { RADII } from '../theme/metrics';
+import { Wallpaper } from './Wallpaper';
 
 const MAX_HEIGHT = 250;
 const WINDOW_HEIGHT_RATIO = 0.3;

@@ -13,12 +13,12 @@ import {
 import Animated, { type AnimatedRef, useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { Banner } from './Banner';
-import { ScreenHeader } from './ScreenHeader';
 import { useColors } from '../hooks/useColors';
 import { useAppState, useRuntime } from '../hooks/useRuntime';
 import { GROUP_GAP, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Banner } from './Banner';
+import { ScreenHeader } from './ScreenHeader';
 
 const MAX_CONTENT_WIDTH = 640;
 

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { interpolate, type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { AppText } from './AppText';
-import { HeaderButton } from './HeaderButton';
 import { useColors } from '../hooks/useColors';
 import { useIsRightToLeft } from '../hooks/useRuntime';
 import { MIN_TOUCH_SIZE, SPACING } from '../theme/metrics';
+import { AppText } from './AppText';
+import { HeaderButton } from './HeaderButton';
 
 /** The scroll offsets between which the large title passes under the bar. */
 const COLLAPSE_OFFSETS = [24, 44];

@@ -1,13 +1,13 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { AppText } from './AppText';
 import { useColors } from '../hooks/useColors';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useIsRightToLeft } from '../hooks/useRuntime';
 import { useSpringValue } from '../hooks/useSpringValue';
 import { playHaptic } from '../services/haptics';
 import { MIN_TOUCH_SIZE, SPACING, SPRINGS } from '../theme/metrics';
+import { AppText } from './AppText';
 
 /** The control is drawn this far inside its touch area. */
 const VERTICAL_INSET = 6;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import { AppText } from './AppText';
-import { HeaderButton } from './HeaderButton';
-import { ModalLayer } from './ModalLayer';
 import { useColors } from '../hooks/useColors';
 import { useSpringValue } from '../hooks/useSpringValue';
 import { RADII, SPACING, SPRINGS } from '../theme/metrics';
+import { AppText } from './AppText';
+import { HeaderButton } from './HeaderButton';
+import { ModalLayer } from './ModalLayer';
 
 const SLIDE_DISTANCE = 160;
 

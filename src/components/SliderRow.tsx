@@ -2,12 +2,12 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { AppText } from './AppText';
 import { useColors } from '../hooks/useColors';
 import { useMeasuredSize } from '../hooks/useMeasuredSize';
 import { useIsRightToLeft } from '../hooks/useRuntime';
 import { type SliderOptions, useSlider } from '../hooks/useSlider';
 import { MIN_TOUCH_SIZE, RADII, SPACING, THUMB_SHADOW } from '../theme/metrics';
+import { AppText } from './AppText';
 
 export const THUMB_SIZE = 28;
 

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { useColors } from '../hooks/useColors';
 import { useIsRightToLeft } from '../hooks/useRuntime';
 import { RADII } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
 
 interface SwipeableRowProps {
   actionLabel: string;

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 
-import type { TimePickerProps } from './TimePicker';
 import { parseTimeOfDay, serializeTimeOfDay } from '../domain/time';
+import type { TimePickerProps } from './TimePicker';
 
 function createDate(time: string): Date {
   const { hour, minute } = parseTimeOfDay(time);

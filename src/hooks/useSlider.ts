@@ -137,10 +137,11 @@ export function useSlider(options: SliderOptions) {
       .onUpdate(drag.move)
       .onFinalize(drag.finish);
     if (isVertical) pan.activeOffsetY(getBounds(VERTICAL_ACTIVATION_DISTANCE));
-    else
+    else {
       pan
         .activeOffsetX(getBounds(HORIZONTAL_ACTIVATION_DISTANCE))
         .failOffsetY(getBounds(SCROLL_SLOP));
+    }
     const tap = Gesture.Tap().runOnJS(true).enabled(isEnabled).maxDistance(SCROLL_SLOP);
     return Gesture.Race(pan, tap.onStart(drag.tap));
   }, [drag, isEnabled, isVertical]);

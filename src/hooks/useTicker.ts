@@ -1,7 +1,7 @@
 import { useEffect, useReducer } from 'react';
 
-import { useAppState, useRuntime } from './useRuntime';
 import type { Clock } from '../domain/deviceState';
+import { useAppState, useRuntime } from './useRuntime';
 
 /** Returns the current clock, and renders again every `intervalMs` while the app is in front. */
 export function useTicker(intervalMs: number): Clock {

@@ -6,8 +6,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
-import type { StackRoutes } from './routes';
-import { TabNavigator } from './TabNavigator';
 import { useColors } from '../hooks/useColors';
 import { useAppState, useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
 import { EdgeEditorScreen } from '../screens/editor/EdgeEditorScreen';
@@ -24,6 +22,8 @@ import { AccessibilityScreen } from '../screens/settings/AccessibilityScreen';
 import { AppRuleScreen } from '../screens/smart/AppRuleScreen';
 import { SmartScreen } from '../screens/smart/SmartScreen';
 import { SoundScreen } from '../screens/sound/SoundScreen';
+import type { StackRoutes } from './routes';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 

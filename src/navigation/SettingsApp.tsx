@@ -4,13 +4,13 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { RootNavigator } from './RootNavigator';
 import { DialogHost } from '../components/Dialog';
 import { type TimePicker, TimePickerProvider } from '../components/TimePicker';
 import { ColorsProvider } from '../hooks/useColors';
 import { useAppState, useIsRightToLeft } from '../hooks/useRuntime';
 import { CrashScreen, ReadFailureScreen } from '../screens/FailureScreens';
 import { PALETTES } from '../theme/colors';
+import { RootNavigator } from './RootNavigator';
 
 /** The root of the Activity. */
 export function SettingsApp({ TimePicker }: { TimePicker: TimePicker }) {

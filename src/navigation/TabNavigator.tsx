@@ -2,7 +2,6 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { TabRoutes } from './routes';
 import { AppText } from '../components/AppText';
 import { Icon, type IconName } from '../components/Icon';
 import { useColors } from '../hooks/useColors';
@@ -10,6 +9,7 @@ import { HomeScreen } from '../screens/home/HomeScreen';
 import { SchedulesScreen } from '../screens/schedules/SchedulesScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
 import { StylesScreen } from '../screens/styles/StylesScreen';
+import type { TabRoutes } from './routes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 const TAB_BAR_HEIGHT = 56;

@@ -1,10 +1,10 @@
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePremiumGate } from './usePremiumGate';
 import { useShowDialog } from '../components/Dialog';
 import { LIST_LIMITS } from '../domain/effectiveSettings';
 import { useRuntime } from '../hooks/useRuntime';
+import { usePremiumGate } from './usePremiumGate';
 
 /** Returns a function that runs `addItem` if the list has room and the tier allows another item. */
 export function useListGate(listName: keyof typeof LIST_LIMITS): (addItem: () => void) => void {

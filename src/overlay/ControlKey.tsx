@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle, withSpring } from 'react-native-reanimated';
 
-import { TargetFace } from './TargetFace';
-import { useAppearance, useIsAnimating } from './useAppearance';
 import { getTouchActions } from '../domain/bindings';
 import { MOVE_DIRECTIONS, movePlacement } from '../domain/geometry';
 import { GESTURE_IDS, type TargetId } from '../domain/records';
 import { useAppState, useRuntime } from '../hooks/useRuntime';
 import { selectPlacement } from '../store/selectors';
 import { SPRINGS } from '../theme/metrics';
+import { TargetFace } from './TargetFace';
+import { useAppearance, useIsAnimating } from './useAppearance';
 
 const PRESSED_SCALE = 0.88;
 

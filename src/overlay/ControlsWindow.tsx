@@ -10,15 +10,15 @@ import {
 import { makeMutable, useAnimatedReaction } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { ControlKey } from './ControlKey';
-import { type ControlsController, createControlsController } from './controlsController';
-import { createWindowMotion } from './windowMotion';
 import { getControlsFrame, WINDOW_PADDING } from '../domain/geometry';
 import type { TargetId } from '../domain/records';
 import { useAppState, useRuntime } from '../hooks/useRuntime';
 import type { Runtime } from '../runtime/runtime';
 import { playHaptic } from '../services/haptics';
 import { selectGroupLayout } from '../store/selectors';
+import { ControlKey } from './ControlKey';
+import { type ControlsController, createControlsController } from './controlsController';
+import { createWindowMotion } from './windowMotion';
 
 type PanEvent = PanGestureHandlerEventPayload & { state: State; numberOfPointers: number };
 

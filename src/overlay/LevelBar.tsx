@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { LEVEL_BAR_WIDTH, LevelBarFace, NUMBER_BLOCK_HEIGHT } from './LevelBarFace';
-import { useAppearance, useIsAnimating } from './useAppearance';
-import { useOverlaySlider } from './useOverlaySlider';
 import type { VolumeStream } from '../domain/deviceState';
 import { getUsableArea } from '../domain/geometry';
 import { PERCENT_RANGE } from '../domain/records';
 import { getVolumePct, type VolumeRequest } from '../domain/volumeLevels';
 import { useAppState, useRuntime } from '../hooks/useRuntime';
 import { formatPercent } from '../i18n/format';
+import { LEVEL_BAR_WIDTH, LevelBarFace, NUMBER_BLOCK_HEIGHT } from './LevelBarFace';
+import { useAppearance, useIsAnimating } from './useAppearance';
+import { useOverlaySlider } from './useOverlaySlider';
 
 export function LevelBar({ stream }: { stream: VolumeStream }) {
   const { t } = useTranslation();

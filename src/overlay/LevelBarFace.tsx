@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 import { type Appearance, BarFace, SurfaceFace } from './appearance';
 import { OverlayText } from './OverlayText';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
 
 export const LEVEL_BAR_WIDTH = MIN_TOUCH_SIZE;
 const NUMBER_HEIGHT = 30;

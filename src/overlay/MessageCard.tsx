@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SurfaceFace } from './appearance';
-import { OverlayButton } from './OverlayButton';
-import { OverlayText } from './OverlayText';
-import { useAppearance } from './useAppearance';
 import type { Message } from '../domain/messages';
 import { useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
 import { formatMessage } from '../i18n/format';
 import type { Runtime } from '../runtime/runtime';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../theme/metrics';
+import { SurfaceFace } from './appearance';
+import { OverlayButton } from './OverlayButton';
+import { OverlayText } from './OverlayText';
+import { useAppearance } from './useAppearance';
 
 function getMessageAction({ kind }: Message, { actions, device, popover, volume }: Runtime) {
   switch (kind) {

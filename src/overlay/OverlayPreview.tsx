@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Appearance } from './appearance';
-import { LevelBarFace } from './LevelBarFace';
-import { TargetFace } from './TargetFace';
 import { getTargets } from '../domain/bindings';
 import { WINDOW_PADDING } from '../domain/geometry';
 import type { OverlayConfig } from '../domain/records';
 import { SPACING } from '../theme/metrics';
+import type { Appearance } from './appearance';
+import { LevelBarFace } from './LevelBarFace';
+import { TargetFace } from './TargetFace';
 
 const SAMPLE_LEVEL_PCT = 60;
 

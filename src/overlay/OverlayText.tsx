@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
-import type { Appearance } from './appearance';
 import { AppText } from '../components/AppText';
+import type { Appearance } from './appearance';
 
 /** The windows must fit beside the keys on a small display. */
 const MAX_FONT_SCALE = 1.4;

@@ -1,15 +1,15 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { getUsableArea } from '../domain/geometry';
+import type { Message } from '../domain/messages';
+import { useAppState, useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
+import { RADII, SPACING } from '../theme/metrics';
 import { SurfaceFace } from './appearance';
 import { MessageCard } from './MessageCard';
 import { PanelBar } from './PanelBar';
 import { PANEL_BAR_WIDTH } from './PanelBarFace';
 import { ShortcutGrid } from './ShortcutGrid';
 import { useAppearance } from './useAppearance';
-import { getUsableArea } from '../domain/geometry';
-import type { Message } from '../domain/messages';
-import { useAppState, useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
-import { RADII, SPACING } from '../theme/metrics';
 
 export const PANEL_PADDING = 12;
 /** Below this height the shortcuts go beside the bars, if the display is wide enough. */

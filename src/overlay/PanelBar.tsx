@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { OverlayButton } from './OverlayButton';
-import { PANEL_BAR_WIDTH, PanelBarFace, useIsBarLocked } from './PanelBarFace';
-import { useOverlaySlider } from './useOverlaySlider';
 import type { PanelBarId } from '../domain/records';
 import { useAppState, useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
 import { formatPercent } from '../i18n/format';
 import { getBarRange, selectBarValue } from '../runtime/panelBars';
+import { OverlayButton } from './OverlayButton';
+import { PANEL_BAR_WIDTH, PanelBarFace, useIsBarLocked } from './PanelBarFace';
+import { useOverlaySlider } from './useOverlaySlider';
 
 function AdjustableBar({ barId }: { barId: PanelBarId }) {
   const { t } = useTranslation();

@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BarFace } from './appearance';
-import { BAR_ICONS } from './icons';
-import { OverlayText } from './OverlayText';
-import { useAppearance, useIsAnimating } from './useAppearance';
 import { Icon } from '../components/Icon';
 import { isPremiumBar } from '../domain/effectiveSettings';
 import type { PanelBarId } from '../domain/records';
@@ -13,6 +9,10 @@ import { formatPercent } from '../i18n/format';
 import { getBarRange, selectBarValue } from '../runtime/panelBars';
 import { selectIsPremium } from '../store/selectors';
 import { SPACING } from '../theme/metrics';
+import { BarFace } from './appearance';
+import { BAR_ICONS } from './icons';
+import { OverlayText } from './OverlayText';
+import { useAppearance, useIsAnimating } from './useAppearance';
 
 export const PANEL_BAR_WIDTH = 232;
 const PANEL_BAR_HEIGHT = 30;

@@ -9,10 +9,6 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { LevelBar } from './LevelBar';
-import { LEVEL_BAR_WIDTH } from './LevelBarFace';
-import { MessageCard } from './MessageCard';
-import { Panel } from './Panel';
 import { WINDOW_PADDING } from '../domain/geometry';
 import { clamp } from '../domain/math';
 import { getWidthBeside, isOnLeftHalf } from '../domain/popoverGeometry';
@@ -21,6 +17,10 @@ import { POPOVER_FADE_MS } from '../runtime/popover';
 import { selectRestRect } from '../store/selectors';
 import type { PopoverContent } from '../store/state';
 import { SPACING, SPRINGS } from '../theme/metrics';
+import { LevelBar } from './LevelBar';
+import { LEVEL_BAR_WIDTH } from './LevelBarFace';
+import { MessageCard } from './MessageCard';
+import { Panel } from './Panel';
 
 const MESSAGE_WIDTH_RANGE = { min: 150, max: 190 };
 const OPENING_SCALE = 0.94;

@@ -2,15 +2,15 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Icon } from '../components/Icon';
+import type { ActionId } from '../domain/records';
+import { useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
+import { RADII, SPACING } from '../theme/metrics';
 import { ACTION_ICONS } from './icons';
 import { OverlayButton } from './OverlayButton';
 import { OverlayText } from './OverlayText';
 import { PANEL_BAR_WIDTH } from './PanelBarFace';
 import { useAppearance } from './useAppearance';
-import { Icon } from '../components/Icon';
-import type { ActionId } from '../domain/records';
-import { useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
-import { RADII, SPACING } from '../theme/metrics';
 
 const SHORTCUTS: ActionId[] = [
   'lock',

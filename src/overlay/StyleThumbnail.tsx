@@ -1,11 +1,11 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { DEFAULT_RECORDS } from '../domain/records';
+import type { StyleId } from '../domain/styles';
 import { StyleBackdrop } from './appearance';
 import { OverlayPreview } from './OverlayPreview';
 import { useStyleAppearance } from './useAppearance';
-import { DEFAULT_RECORDS } from '../domain/records';
-import type { StyleId } from '../domain/styles';
 
 /** A style's keys and bar on its own backdrop. It fills the width of its parent. */
 export const StyleThumbnail = memo(function StyleThumbnail(props: {

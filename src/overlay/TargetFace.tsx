@@ -1,8 +1,8 @@
-import { type Appearance, BubbleFace, KeyFace } from './appearance';
-import { ACTION_ICONS } from './icons';
 import { getBoundAction } from '../domain/bindings';
 import type { TargetId } from '../domain/records';
 import { useAppState } from '../hooks/useRuntime';
+import { type Appearance, BubbleFace, KeyFace } from './appearance';
+import { ACTION_ICONS } from './icons';
 
 interface TargetFaceProps {
   target: TargetId;

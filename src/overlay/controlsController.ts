@@ -1,4 +1,3 @@
-import type { WindowMotion } from './windowMotion';
 import { getTouchActions, type TouchActions } from '../domain/bindings';
 import { clampDragPosition, findTargetAt, type Point, resolveRelease } from '../domain/geometry';
 import { advanceRecognizer, IDLE_STATE, type TouchEvent } from '../domain/gestureRecognizer';
@@ -12,6 +11,7 @@ import {
   selectIsOverlayOnScreen,
   selectIsTuckedIn,
 } from '../store/selectors';
+import type { WindowMotion } from './windowMotion';
 
 const ORIGIN: Point = { x: 0, y: 0 };
 /** A finger that rested this long before its release has no velocity. */
@@ -71,9 +71,9 @@ export function createControlsController(runtime: Runtime, view: ControlsView) {
   function dispatch(event: TouchEvent) {
     const { state, actions = [], timeoutMs } = advanceRecognizer(recognizerState, event);
     recognizerState = state;
-    if (timeoutMs !== undefined)
+    if (timeoutMs !== undefined) {
       recognizerTimer.start(timeoutMs, () => dispatch({ type: 'timeout' }));
-    else if (state.phase === 'idle' || state.phase === 'dragging') recognizerTimer.cancel();
+    } else if (state.phase === 'idle' || state.phase === 'dragging') recognizerTimer.cancel();
     if (state.phase === 'dragging' && touch) followFinger(touch);
     actions.forEach(runAction);
   }

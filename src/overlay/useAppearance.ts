@@ -1,8 +1,8 @@
 import { useDeferredValue } from 'react';
 
-import { type Appearance, getAppearance } from './appearance';
 import type { StyleId } from '../domain/styles';
 import { useAppState } from '../hooks/useRuntime';
+import { type Appearance, getAppearance } from './appearance';
 
 export function useStyleAppearance(styleId: StyleId, color: string | null): Appearance {
   const wallpaperPalette = useAppState((state) => state.wallpaperPalette);

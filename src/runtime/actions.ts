@@ -1,10 +1,10 @@
-import type { RuntimeContext } from './context';
-import type { PopoverController } from './popover';
-import type { VolumeController } from './volume';
 import type { Message } from '../domain/messages';
 import type { ActionId } from '../domain/records';
 import type { FlashlightResult, GlobalActionResult, RingerResult } from '../services/device';
 import type { AppState } from '../store/state';
+import type { RuntimeContext } from './context';
+import type { PopoverController } from './popover';
+import type { VolumeController } from './volume';
 
 /** The overlay is hidden this long before a screenshot, and this long after it. */
 const CAPTURE_DELAY_MS = 250;

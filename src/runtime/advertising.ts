@@ -1,8 +1,8 @@
-import type { RuntimeContext } from './context';
 import { grantAdPass } from '../domain/entitlement';
 import { MINUTE_MS } from '../domain/time';
 import type { Ads, RewardOutcome } from '../services/ads';
 import { selectIsPremium } from '../store/selectors';
+import type { RuntimeContext } from './context';
 
 const INTERSTITIAL_INTERVAL_MS = 5 * MINUTE_MS;
 

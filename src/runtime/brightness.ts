@@ -1,8 +1,8 @@
-import type { RuntimeContext } from './context';
-import type { PopoverController } from './popover';
 import { getBrightnessLevel } from '../domain/brightness';
 import type { Message } from '../domain/messages';
 import { selectForegroundRule } from '../store/selectors';
+import type { RuntimeContext } from './context';
+import type { PopoverController } from './popover';
 
 export interface BrightnessController {
   /** Returns the reason if the brightness did not change. */
@@ -17,8 +17,9 @@ export function startBrightness(
   let pendingSaveCount = 0;
 
   function writeBrightness(level: number, isAutomatic: boolean): Message | null {
-    if (!store.getState().permissions.writeSettings)
+    if (!store.getState().permissions.writeSettings) {
       return { kind: 'brightnessPermissionRequired' };
+    }
     const current = device.getBrightness();
     const isChange = current.level !== level || current.isAutomatic !== isAutomatic;
     const brightness = isChange ? device.setBrightness(level, isAutomatic) : current;

@@ -1,9 +1,9 @@
+import type { Command } from '../services/device';
+import { selectIsPremium } from '../store/selectors';
 import type { ActionController } from './actions';
 import type { RuntimeContext } from './context';
 import type { PopoverController } from './popover';
 import type { VolumeController } from './volume';
-import type { Command } from '../services/device';
-import { selectIsPremium } from '../store/selectors';
 
 interface CommandDependencies {
   actions: ActionController;

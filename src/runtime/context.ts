@@ -1,10 +1,10 @@
 import type { i18n as I18n } from 'i18next';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { createTimer, type Timer } from './timer';
 import type { Device, Unsubscribe } from '../services/device';
 import type { AppState } from '../store/state';
 import type { AppStore } from '../store/store';
+import { createTimer, type Timer } from './timer';
 
 /** What every controller uses. Subscriptions and timers made through it end with `dispose`. */
 export interface RuntimeContext {

@@ -1,5 +1,5 @@
-import type { RuntimeContext } from './context';
 import { readVolumes } from '../store/state';
+import type { RuntimeContext } from './context';
 
 /** Keeps the store's copy of the device state current. */
 export function startDeviceMirror({ device, store, addCleanup }: RuntimeContext): void {

@@ -1,5 +1,3 @@
-import type { RuntimeContext } from './context';
-import type { Scheduler } from './scheduler';
 import { clampToClock } from '../domain/entitlement';
 import { DAY_MS } from '../domain/time';
 import {
@@ -9,6 +7,8 @@ import {
   type BillingStatus,
   type Plan,
 } from '../services/billing';
+import type { RuntimeContext } from './context';
+import type { Scheduler } from './scheduler';
 
 export type BillingOutcome = 'unlocked' | 'nothingFound' | BillingErrorCode;
 

@@ -1,10 +1,10 @@
-import type { RuntimeContext } from './context';
-import type { Scheduler } from './scheduler';
 import { addLoudTime, getWarningDelayMs, isLoud } from '../domain/hearing';
 import { MINUTE_MS } from '../domain/time';
 import { getVolumePct } from '../domain/volumeLevels';
 import { selectBoostPct } from '../store/selectors';
 import type { AppState } from '../store/state';
+import type { RuntimeContext } from './context';
+import type { Scheduler } from './scheduler';
 
 /** The counter is stored this often during loud playback, so a killed process loses little. */
 const CHECKPOINT_INTERVAL_MS = MINUTE_MS;

@@ -1,8 +1,8 @@
-import type { RuntimeContext } from './context';
 import { formatMessage } from '../i18n/format';
 import type { AppNotification, NotificationId } from '../services/device';
 import { selectLanguage, selectOverlayStatus } from '../store/selectors';
 import type { AppState } from '../store/state';
+import type { RuntimeContext } from './context';
 
 type Content = Omit<AppNotification, 'id'>;
 

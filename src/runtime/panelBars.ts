@@ -1,8 +1,3 @@
-import type { BrightnessController } from './brightness';
-import type { RuntimeContext } from './context';
-import type { PopoverController } from './popover';
-import type { SoundEffectsController } from './soundEffects';
-import type { VolumeController } from './volume';
 import { getBrightnessPct } from '../domain/brightness';
 import type { VolumeStream } from '../domain/deviceState';
 import { clamp, type Range } from '../domain/math';
@@ -11,6 +6,11 @@ import { BOOST_RANGE, DIM_RANGE, type PanelBarId, PERCENT_RANGE } from '../domai
 import { getVolumePct } from '../domain/volumeLevels';
 import { selectBoostPct } from '../store/selectors';
 import type { AppState } from '../store/state';
+import type { BrightnessController } from './brightness';
+import type { RuntimeContext } from './context';
+import type { PopoverController } from './popover';
+import type { SoundEffectsController } from './soundEffects';
+import type { VolumeController } from './volume';
 
 const BAR_STREAMS = {
   media: 'media',

@@ -1,7 +1,7 @@
-import type { RuntimeContext } from './context';
 import { MAX_PIN_ATTEMPTS, matchesPin } from '../domain/pin';
 import { PIN_LOCKOUT_MS } from '../domain/records';
 import { SECOND_MS } from '../domain/time';
+import type { RuntimeContext } from './context';
 
 /** A restart during a lockout repeats at most this much of it. */
 const CHECKPOINT_INTERVAL_MS = 10 * SECOND_MS;

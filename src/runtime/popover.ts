@@ -1,4 +1,3 @@
-import type { RuntimeContext } from './context';
 import { isSameJson } from '../domain/collections';
 import type { VolumeStream } from '../domain/deviceState';
 import type { Message } from '../domain/messages';
@@ -6,6 +5,7 @@ import { SECOND_MS } from '../domain/time';
 import { formatMessage } from '../i18n/format';
 import { selectIsOverlayOnScreen } from '../store/selectors';
 import { type AppState, type PopoverContent, readVolumes } from '../store/state';
+import type { RuntimeContext } from './context';
 
 export const POPOVER_FADE_MS = 150;
 /** A message must stay long enough to be read and answered, whatever the idle timeout. */
@@ -92,8 +92,9 @@ export function startPopover(context: RuntimeContext): PopoverController {
 
   function showToast(message: Message) {
     const { uptimeMs } = device.getClock();
-    if (message.kind === lastToast.kind && uptimeMs - lastToast.uptimeMs < TOAST_INTERVAL_MS)
+    if (message.kind === lastToast.kind && uptimeMs - lastToast.uptimeMs < TOAST_INTERVAL_MS) {
       return;
+    }
     lastToast = { kind: message.kind, uptimeMs };
     device.showToast(formatMessage(message, i18n.t));
   }

@@ -1,5 +1,5 @@
-import type { RuntimeContext } from './context';
 import { SECOND_MS } from '../domain/time';
+import type { RuntimeContext } from './context';
 
 const NEAR_DURATION_MS = SECOND_MS;
 

@@ -1,4 +1,11 @@
 import { createI18n } from '../i18n';
+import type { Ads } from '../services/ads';
+import type { Billing } from '../services/billing';
+import type { Device } from '../services/device';
+import type { KeyValueStorage } from '../services/storage';
+import { selectLanguage } from '../store/selectors';
+import { createInitialState } from '../store/state';
+import { createAppStore } from '../store/store';
 import { createActions } from './actions';
 import { createAdvertising } from './advertising';
 import { startBrightness } from './brightness';
@@ -18,13 +25,6 @@ import { startSoundEffects } from './soundEffects';
 import { startStorageRecovery } from './storageRecovery';
 import { startVolume } from './volume';
 import { startWindows } from './windows';
-import type { Ads } from '../services/ads';
-import type { Billing } from '../services/billing';
-import type { Device } from '../services/device';
-import type { KeyValueStorage } from '../services/storage';
-import { selectLanguage } from '../store/selectors';
-import { createInitialState } from '../store/state';
-import { createAppStore } from '../store/store';
 
 export interface RuntimeDependencies {
   device: Device;

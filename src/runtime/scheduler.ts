@@ -1,5 +1,5 @@
-import type { RuntimeContext } from './context';
 import { getEarliestTime } from '../domain/time';
+import type { RuntimeContext } from './context';
 
 type DeadlineName = 'schedule' | 'tier' | 'billingRefresh' | 'hearingWarning';
 

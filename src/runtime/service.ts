@@ -1,11 +1,11 @@
 import type { TFunction } from 'i18next';
 
-import type { RuntimeContext } from './context';
 import { isFlat } from '../domain/equalizer';
 import { BOOST_RANGE } from '../domain/records';
 import type { ServiceState } from '../services/device';
 import { selectIsPremium, selectLanguage, selectOverlayStatus } from '../store/selectors';
 import type { AppState } from '../store/state';
+import type { RuntimeContext } from './context';
 
 function selectIsServiceRequired({ records, settings }: AppState): boolean {
   return (

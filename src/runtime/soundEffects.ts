@@ -1,8 +1,8 @@
-import type { RuntimeContext } from './context';
-import { throttle } from './timer';
 import { isSameJson } from '../domain/collections';
 import { isFlat, mapToDeviceBands } from '../domain/equalizer';
 import { BOOST_RANGE, type SoundSettings } from '../domain/records';
+import type { RuntimeContext } from './context';
+import { throttle } from './timer';
 
 const FRAME_MS = 17;
 

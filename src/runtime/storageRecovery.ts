@@ -1,6 +1,6 @@
+import { SECOND_MS } from '../domain/time';
 import type { RuntimeContext } from './context';
 import type { PopoverController } from './popover';
-import { SECOND_MS } from '../domain/time';
 
 const MAX_RETRY_DELAY_MS = 60 * SECOND_MS;
 

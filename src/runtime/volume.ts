@@ -1,6 +1,3 @@
-import type { RuntimeContext } from './context';
-import type { PopoverController } from './popover';
-import type { Scheduler } from './scheduler';
 import { isSameJson } from '../domain/collections';
 import type { VolumeLevel, VolumeStream } from '../domain/deviceState';
 import type { Message } from '../domain/messages';
@@ -9,6 +6,9 @@ import { getNextBoundary } from '../domain/schedules';
 import { getRequestedIndex, type VolumeRequest } from '../domain/volumeLevels';
 import { evaluateVolume } from '../domain/volumeRules';
 import { selectForegroundRule } from '../store/selectors';
+import type { RuntimeContext } from './context';
+import type { PopoverController } from './popover';
+import type { Scheduler } from './scheduler';
 
 export interface VolumeController {
   /** Applies the user's input. Returns the reason if the level is not the requested one. */

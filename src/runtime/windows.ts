@@ -1,4 +1,3 @@
-import type { RuntimeContext } from './context';
 import { getPopoverFrame } from '../domain/popoverGeometry';
 import { SECOND_MS } from '../domain/time';
 import {
@@ -9,6 +8,7 @@ import {
   selectRestRect,
 } from '../store/selectors';
 import type { AppState } from '../store/state';
+import type { RuntimeContext } from './context';
 
 /** Longer than the slowest spring. */
 const RENDERING_DURATION_MS = 1.5 * SECOND_MS;

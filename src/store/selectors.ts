@@ -1,4 +1,3 @@
-import type { AppState } from './state';
 import {
   getGroupLayout,
   getPlacement,
@@ -11,6 +10,7 @@ import {
   type Rect,
 } from '../domain/geometry';
 import { type AppRule, BOOST_RANGE, type Language } from '../domain/records';
+import type { AppState } from './state';
 
 export function selectIsPremium(state: AppState): boolean {
   return state.tier.kind !== 'free';

@@ -1,13 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { loadRecord, saveRecord } from './persistence';
-import type { AppState } from './state';
 import { isSameJson } from '../domain/collections';
 import type { Clock } from '../domain/deviceState';
 import { getEffectiveSettings } from '../domain/effectiveSettings';
 import { getTier } from '../domain/entitlement';
 import { RECORD_NAMES, type RecordName, type Records } from '../domain/records';
 import type { KeyValueStorage } from '../services/storage';
+import { loadRecord, saveRecord } from './persistence';
+import type { AppState } from './state';
 
 /** The fields to change in an object record, or the whole of a list record. */
 type RecordChange<Name extends RecordName> = Records[Name] extends unknown[]

@@ -1,7 +1,7 @@
+import type { StyleId } from '../../domain/styles';
 import { enforceGlyphContrast } from './contrast';
 import { STYLE_DEFINITIONS } from './styles';
 import type { Appearance, AppearanceOptions } from './types';
-import type { StyleId } from '../../domain/styles';
 
 const MAX_CACHE_SIZE = 64;
 const cache = new Map<string, Appearance>();

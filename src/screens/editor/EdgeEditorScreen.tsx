@@ -1,14 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import {
-  ColorField,
-  FieldSlider,
-  FieldSwitch,
-  type SliderField,
-  type SwitchField,
-  TimeoutSlider,
-} from './EditorFields';
-import { useOverlayDraft } from './useOverlayDraft';
 import { HeaderButton } from '../../components/HeaderButton';
 import { ListGroup } from '../../components/ListGroup';
 import { LinkRow, ListRow } from '../../components/ListRow';
@@ -19,6 +10,15 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useFormExit } from '../../navigation/useFormExit';
 import { OverlayPreview } from '../../overlay/OverlayPreview';
 import { useStyleAppearance } from '../../overlay/useAppearance';
+import {
+  ColorField,
+  FieldSlider,
+  FieldSwitch,
+  type SliderField,
+  type SwitchField,
+  TimeoutSlider,
+} from './EditorFields';
+import { useOverlayDraft } from './useOverlayDraft';
 
 export function EdgeEditorScreen({ navigation }: ScreenProps<'EdgeEditor'>) {
   const { t } = useTranslation();

@@ -2,11 +2,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ColorPickerRow } from './ColorPickerRow';
 import { SwitchRow } from '../../components/ListRow';
 import { SliderRow } from '../../components/SliderRow';
 import { OVERLAY_RANGES, type OverlayConfig } from '../../domain/records';
 import { formatPercent } from '../../i18n/format';
+import { ColorPickerRow } from './ColorPickerRow';
 
 export type SliderField = Exclude<keyof typeof OVERLAY_RANGES, 'hideAfterSec'>;
 export type SwitchField = 'showNumbers' | 'tucked' | 'avoidKeyboard';

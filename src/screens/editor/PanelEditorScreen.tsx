@@ -5,7 +5,6 @@ import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 
-import { PanelBarRow } from './PanelBarRow';
 import { useShowDialog } from '../../components/Dialog';
 import { HeaderButton } from '../../components/HeaderButton';
 import { ListGroup } from '../../components/ListGroup';
@@ -23,6 +22,7 @@ import { PANEL_PADDING } from '../../overlay/Panel';
 import { PanelBarFace } from '../../overlay/PanelBarFace';
 import { useAppearance } from '../../overlay/useAppearance';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../theme/metrics';
+import { PanelBarRow } from './PanelBarRow';
 
 function PanelPreview({ bars }: { bars: PanelBar[] }) {
   const appearance = useAppearance();

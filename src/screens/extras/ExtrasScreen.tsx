@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { TileIllustration, WidgetIllustration } from './Illustrations';
-import { InstructionGroup } from './InstructionGroup';
 import { ListGroup } from '../../components/ListGroup';
 import { SwitchRow } from '../../components/ListRow';
 import { LockedArea } from '../../components/LockedArea';
@@ -13,6 +11,8 @@ import { selectIsPremium } from '../../store/selectors';
 import { PercentSliderRow } from '../common/PercentSliderRow';
 import { PermissionBanner } from '../common/PermissionBanner';
 import { PremiumBanner } from '../common/PremiumBanner';
+import { TileIllustration, WidgetIllustration } from './Illustrations';
+import { InstructionGroup } from './InstructionGroup';
 
 function DimGroup() {
   const { t } = useTranslation();

@@ -1,8 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionSheet } from './ActionSheet';
-import { TargetSelector } from './TargetSelector';
 import { useShowDialog } from '../../components/Dialog';
 import type { IconSpec } from '../../components/IconSquare';
 import { ListGroup } from '../../components/ListGroup';
@@ -13,6 +11,8 @@ import { type ActionId, GESTURE_IDS, type GestureId } from '../../domain/records
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { usePremiumGate } from '../../navigation/usePremiumGate';
 import { selectIsPremium } from '../../store/selectors';
+import { ActionSheet } from './ActionSheet';
+import { TargetSelector } from './TargetSelector';
 
 const GESTURE_ICONS: Record<GestureId, IconSpec> = {
   tap: { name: 'ellipse', color: 'blue' },

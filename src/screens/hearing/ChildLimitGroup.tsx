@@ -2,8 +2,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { LimitScale } from './LimitScale';
-import { CreatePinForm, EnterPinForm } from './PinForms';
 import { ListGroup } from '../../components/ListGroup';
 import { LinkRow, SwitchRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
@@ -12,6 +10,8 @@ import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { usePremiumGate } from '../../navigation/usePremiumGate';
 import { selectIsPremium } from '../../store/selectors';
 import { PercentSliderRow } from '../common/PercentSliderRow';
+import { LimitScale } from './LimitScale';
+import { CreatePinForm, EnterPinForm } from './PinForms';
 
 interface PinRequest {
   form: 'enter' | 'create';

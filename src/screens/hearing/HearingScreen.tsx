@@ -1,7 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { ChildLimitGroup } from './ChildLimitGroup';
-import { ListeningCard } from './ListeningCard';
 import { ListGroup } from '../../components/ListGroup';
 import { LockedArea } from '../../components/LockedArea';
 import { Screen } from '../../components/Screen';
@@ -13,6 +11,8 @@ import { selectIsPremium } from '../../store/selectors';
 import { PercentSliderRow } from '../common/PercentSliderRow';
 import { PermissionBanner } from '../common/PermissionBanner';
 import { PremiumBanner } from '../common/PremiumBanner';
+import { ChildLimitGroup } from './ChildLimitGroup';
+import { ListeningCard } from './ListeningCard';
 
 export function HearingScreen({ navigation }: ScreenProps<'Hearing'>) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PinPad } from './PinPad';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { hashPin, MAX_PIN_ATTEMPTS } from '../../domain/pin';
@@ -12,6 +11,7 @@ import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { useTicker } from '../../hooks/useTicker';
 import { formatCountdown } from '../../i18n/format';
 import { SPACING } from '../../theme/metrics';
+import { PinPad } from './PinPad';
 
 function Prompt({ isError, children }: { isError: boolean; children: ReactNode }) {
   return (

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { MiniPhone } from './MiniPhone';
 import { AppText } from '../../components/AppText';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Switch } from '../../components/Switch';
@@ -11,6 +10,7 @@ import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { type OverlayStatus, selectOverlayStatus } from '../../store/selectors';
 import type { ColorName } from '../../theme/colors';
 import { RADII, SPACING } from '../../theme/metrics';
+import { MiniPhone } from './MiniPhone';
 
 const MODES = ['edge', 'bubble'] as const;
 

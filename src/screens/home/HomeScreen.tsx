@@ -3,14 +3,14 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AdBanner } from './AdBanner';
-import { HeroCard } from './HeroCard';
-import { TierBadge } from './TierBadge';
-import { TileGrid } from './TileGrid';
 import { Screen } from '../../components/Screen';
 import { useRuntime } from '../../hooks/useRuntime';
 import { PermissionBanner } from '../common/PermissionBanner';
 import { CORE_PERMISSIONS } from '../common/permissionIcons';
+import { AdBanner } from './AdBanner';
+import { HeroCard } from './HeroCard';
+import { TierBadge } from './TierBadge';
+import { TileGrid } from './TileGrid';
 
 export function HomeScreen() {
   const { t } = useTranslation();

@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { type Tile, TILES } from './tiles';
 import { AppText } from '../../components/AppText';
 import { IconSquare } from '../../components/IconSquare';
 import { useColors } from '../../hooks/useColors';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { RADII, SPACING } from '../../theme/metrics';
+import { type Tile, TILES } from './tiles';
 
 const MAX_COMPACT_WIDTH = 350;
 

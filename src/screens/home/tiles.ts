@@ -57,8 +57,9 @@ export const TILES: Tile[] = [
     icon: { name: 'time', color: 'indigo' },
     open: (navigation) => navigation.navigate('Tabs', { screen: 'Schedules' }),
     getSummary({ records, settings, activeScheduleId, hasRuleFailed }, t) {
-      if (activeScheduleId)
+      if (activeScheduleId) {
         return t(hasRuleFailed ? 'schedules.notApplied' : 'schedules.activeNow');
+      }
       if (records.schedules.length === 0) return t('home.summary.none');
       return t('home.summary.schedules', { count: settings.schedules.length });
     },

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OnboardingPage } from './OnboardingPage';
-import { PermissionCard } from './PermissionCard';
 import { Button } from '../../components/Button';
 import { useAppState } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import { CORE_PERMISSIONS } from '../common/permissionIcons';
+import { OnboardingPage } from './OnboardingPage';
+import { PermissionCard } from './PermissionCard';
 
 export function PermissionsScreen({ navigation }: ScreenProps<'Permissions'>) {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { OnboardingPage } from './OnboardingPage';
 import { Button } from '../../components/Button';
 import { useRuntime } from '../../hooks/useRuntime';
 import { TargetFace } from '../../overlay/TargetFace';
 import { useStyleAppearance } from '../../overlay/useAppearance';
 import { PALETTES } from '../../theme/colors';
 import { TipsGroup } from '../common/TipsGroup';
+import { OnboardingPage } from './OnboardingPage';
 
 export function TipsScreen() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { OnboardingPage } from './OnboardingPage';
-import { TuckDemo } from './TuckDemo';
 import { Button } from '../../components/Button';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectLanguage } from '../../store/selectors';
 import { LANGUAGE_OPTIONS } from '../common/languages';
+import { OnboardingPage } from './OnboardingPage';
+import { TuckDemo } from './TuckDemo';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();

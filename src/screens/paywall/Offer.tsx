@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { PlanPicker } from './PlanPicker';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { LoadingState } from '../../components/EmptyState';
@@ -10,6 +9,7 @@ import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import type { BillingOutcome } from '../../runtime/entitlement';
 import type { RewardOutcome } from '../../services/ads';
+import { PlanPicker } from './PlanPicker';
 
 type Outcome = BillingOutcome | RewardOutcome;
 

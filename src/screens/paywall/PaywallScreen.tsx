@@ -2,8 +2,6 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Offer } from './Offer';
-import { BenefitList, StyleShowcase } from './Showcase';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -12,6 +10,8 @@ import { Screen } from '../../components/Screen';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { formatRemainingTime } from '../../i18n/format';
 import type { ScreenProps } from '../../navigation/routes';
+import { Offer } from './Offer';
+import { BenefitList, StyleShowcase } from './Showcase';
 
 export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   const { t } = useTranslation();

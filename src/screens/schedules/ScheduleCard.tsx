@@ -3,9 +3,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { DayCircle } from './DayCircle';
-import { useDeleteSchedule } from './useDeleteSchedule';
-import { WEEKDAY_OPTIONS } from './weekdays';
 import { AppText } from '../../components/AppText';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
@@ -17,6 +14,9 @@ import { useColors } from '../../hooks/useColors';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { formatTimeOfDay } from '../../i18n/format';
 import { SPACING } from '../../theme/metrics';
+import { DayCircle } from './DayCircle';
+import { useDeleteSchedule } from './useDeleteSchedule';
+import { WEEKDAY_OPTIONS } from './weekdays';
 
 function StatusBadge({ schedule }: { schedule: Schedule }) {
   const { t } = useTranslation();
@@ -27,8 +27,9 @@ function StatusBadge({ schedule }: { schedule: Schedule }) {
   }));
   if (isPaused) return <Badge label={t('common.paused')} tone="neutral" icon="lock-closed" />;
   if (!isActive) return null;
-  if (hasRuleFailed)
+  if (hasRuleFailed) {
     return <Badge label={t('schedules.notApplied')} tone="destructive" icon="alert-circle" />;
+  }
   return <Badge label={t('schedules.activeNow')} tone="success" icon="pulse" />;
 }
 

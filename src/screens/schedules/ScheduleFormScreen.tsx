@@ -5,8 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { TriggerFields } from './TriggerFields';
-import { useDeleteSchedule } from './useDeleteSchedule';
 import { HeaderButton } from '../../components/HeaderButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -22,6 +20,8 @@ import { useFormExit } from '../../navigation/useFormExit';
 import { playHaptic } from '../../services/haptics';
 import { SPACING } from '../../theme/metrics';
 import { PercentSliderRow } from '../common/PercentSliderRow';
+import { TriggerFields } from './TriggerFields';
+import { useDeleteSchedule } from './useDeleteSchedule';
 
 const ACTIONS = ['setVolume', 'mute', 'restore'] as const;
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ScheduleCard } from './ScheduleCard';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { HeaderButton } from '../../components/HeaderButton';
@@ -13,6 +12,7 @@ import { useListGate } from '../../navigation/useListGate';
 import { SPACING } from '../../theme/metrics';
 import { PermissionBanner } from '../common/PermissionBanner';
 import { PremiumBanner } from '../common/PremiumBanner';
+import { ScheduleCard } from './ScheduleCard';
 
 export function SchedulesScreen() {
   const { t } = useTranslation();

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { TimeRow } from './TimeRow';
-import { WeekdayPicker } from './WeekdayPicker';
 import { ListGroup } from '../../components/ListGroup';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Schedule } from '../../domain/records';
 import { isOvernight, type ScheduleErrors } from '../../domain/schedules';
 import { SPACING } from '../../theme/metrics';
+import { TimeRow } from './TimeRow';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const TRIGGERS = ['time', 'headphones'] as const;
 

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { DayCircle } from './DayCircle';
-import { WEEKDAY_OPTIONS } from './weekdays';
 import { WEEKDAYS } from '../../domain/records';
 import { playHaptic } from '../../services/haptics';
 import { SPACING } from '../../theme/metrics';
+import { DayCircle } from './DayCircle';
+import { WEEKDAY_OPTIONS } from './weekdays';
 
 export function WeekdayPicker({
   days,

@@ -3,12 +3,12 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from './AppIcon';
 import { Separator } from '../../components/ListGroup';
 import { LinkRow } from '../../components/ListRow';
 import type { AppEntry } from '../../domain/appSearch';
 import { useColors } from '../../hooks/useColors';
 import { RADII } from '../../theme/metrics';
+import { AppIcon } from './AppIcon';
 
 function describeEntry({ rule, isInstalled }: AppEntry, t: TFunction): string | undefined {
   if (!rule) return undefined;

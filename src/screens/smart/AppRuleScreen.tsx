@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from './AppIcon';
 import { AppText } from '../../components/AppText';
 import { Banner } from '../../components/Banner';
 import { useShowDialog } from '../../components/Dialog';
@@ -20,6 +19,7 @@ import { SPACING } from '../../theme/metrics';
 import { PercentSliderRow } from '../common/PercentSliderRow';
 import { PermissionBanner } from '../common/PermissionBanner';
 import { PremiumBanner } from '../common/PremiumBanner';
+import { AppIcon } from './AppIcon';
 
 const INITIAL_LEVEL_PCT = 50;
 

@@ -2,9 +2,6 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppRow } from './AppRow';
-import { AutoHideGroup } from './AutoHideGroup';
-import { SearchField } from './SearchField';
 import { Button } from '../../components/Button';
 import { EmptyState, LoadingState } from '../../components/EmptyState';
 import { GroupHeader } from '../../components/ListGroup';
@@ -15,6 +12,9 @@ import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import type { ScreenProps } from '../../navigation/routes';
 import { useListGate } from '../../navigation/useListGate';
 import { PermissionBanner } from '../common/PermissionBanner';
+import { AppRow } from './AppRow';
+import { AutoHideGroup } from './AutoHideGroup';
+import { SearchField } from './SearchField';
 
 export function SmartScreen({ navigation }: ScreenProps<'Smart'>) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { ResponseCurve } from './ResponseCurve';
 import { AppText } from '../../components/AppText';
 import { SliderThumb, THUMB_SIZE } from '../../components/SliderRow';
 import { BAND_FREQUENCIES_HZ, BAND_RANGE } from '../../domain/records';
@@ -12,6 +11,7 @@ import { useMeasuredSize } from '../../hooks/useMeasuredSize';
 import { useIsRightToLeft } from '../../hooks/useRuntime';
 import { useSlider } from '../../hooks/useSlider';
 import { RADII, SPACING } from '../../theme/metrics';
+import { ResponseCurve } from './ResponseCurve';
 
 const FADER_HEIGHT = 200;
 const TRAVEL = FADER_HEIGHT - THUMB_SIZE;

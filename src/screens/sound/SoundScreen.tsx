@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Equalizer } from './Equalizer';
 import { Banner } from '../../components/Banner';
 import { Chip } from '../../components/Chip';
 import { HeaderButton } from '../../components/HeaderButton';
@@ -16,6 +15,7 @@ import { selectBoostPct, selectIsPremium } from '../../store/selectors';
 import { GROUP_GAP, SPACING } from '../../theme/metrics';
 import { PercentSliderRow } from '../common/PercentSliderRow';
 import { PremiumBanner } from '../common/PremiumBanner';
+import { Equalizer } from './Equalizer';
 
 function BoostGroup() {
   const { t } = useTranslation();

@@ -2,7 +2,6 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { StyleCard } from './StyleCard';
 import { GroupFooter, GroupHeader } from '../../components/ListGroup';
 import { ListScreen } from '../../components/Screen';
 import { getReleasedStyles, type Style } from '../../domain/styles';
@@ -11,6 +10,7 @@ import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import { usePremiumGate } from '../../navigation/usePremiumGate';
 import { playHaptic } from '../../services/haptics';
 import { SPACING } from '../../theme/metrics';
+import { StyleCard } from './StyleCard';
 
 const COLUMN_COUNT = 2;
 
