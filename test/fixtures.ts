@@ -1,11 +1,16 @@
 /** Records and options that the Jest and the browser tests share. */
 
+import { NOTES_PACKAGE } from '../dev/fakes/installedApps';
+
+export {
+  AZRAR_PACKAGE as AZRAR,
+  GAME_PACKAGE as GAME,
+  LAUNCHER_PACKAGE as LAUNCHER,
+  NOTES_PACKAGE as NOTES,
+  VIDEO_PACKAGE as VIDEO,
+} from '../dev/fakes/installedApps';
+
 const MONDAY_EVENING = '2027-01-11T21:00:00';
-export const NOTES = 'com.example.notes';
-export const GAME = 'com.example.game';
-export const VIDEO = 'com.example.video';
-export const LAUNCHER = 'com.example.launcher';
-export const AZRAR = 'app.azrar';
 
 const ALL_PERMISSIONS = {
   overlay: true,
@@ -42,7 +47,7 @@ export function buildHeadphonesSchedule(overrides = {}) {
 
 export function buildAppRule(overrides = {}) {
   return {
-    packageName: NOTES,
+    packageName: NOTES_PACKAGE,
     label: 'Notes',
     hide: false,
     volumePct: null,

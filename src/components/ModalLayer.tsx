@@ -5,7 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useColors } from '../hooks/useColors';
-import { useIsRightToLeft } from '../hooks/useRuntime';
+import { useLayoutDirection } from '../hooks/useRuntime';
 import { SPACING } from '../theme/metrics';
 
 interface ModalLayerProps {
@@ -22,7 +22,7 @@ export function ModalLayer({ label, isVisible, onClose, style, children }: Modal
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const frame: ViewStyle = {
-    direction: useIsRightToLeft() ? 'rtl' : 'ltr',
+    direction: useLayoutDirection(),
     backgroundColor: useColors().scrim,
     paddingTop: insets.top + SPACING.sm,
     paddingBottom: insets.bottom + SPACING.sm,

@@ -12,7 +12,7 @@ import { AppText } from './AppText';
 /** The control is drawn this far inside its touch area. */
 const VERTICAL_INSET = 6;
 
-interface SegmentedControlProps<Value> {
+export interface SegmentedControlProps<Value> {
   label: string;
   options: { value: Value; label: string }[];
   value: Value;

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useColors } from '../hooks/useColors';
-import { useIsRightToLeft } from '../hooks/useRuntime';
+import { useLayoutDirection } from '../hooks/useRuntime';
 import { RADII } from '../theme/metrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -19,7 +19,7 @@ interface SwipeableRowProps {
 /** A swipe toward the start side reveals one destructive action. */
 export function SwipeableRow({ actionLabel, onAction, children }: SwipeableRowProps) {
   const colors = useColors();
-  const isRightToLeft = useIsRightToLeft();
+  const direction = useLayoutDirection();
   const [isSwiped, setIsSwiped] = useState(false);
 
   const renderAction = (_progress: unknown, _offset: unknown, swipeable: SwipeableMethods) => (
@@ -46,12 +46,12 @@ export function SwipeableRow({ actionLabel, onAction, children }: SwipeableRowPr
       <Swipeable
         overshootLeft={false}
         overshootRight={false}
-        renderLeftActions={isRightToLeft ? renderAction : undefined}
-        renderRightActions={isRightToLeft ? undefined : renderAction}
+        renderLeftActions={direction === 'rtl' ? renderAction : undefined}
+        renderRightActions={direction === 'rtl' ? undefined : renderAction}
         onSwipeableOpenStartDrag={() => setIsSwiped(true)}
         onSwipeableClose={() => setIsSwiped(false)}
       >
-        <View style={{ direction: isRightToLeft ? 'rtl' : 'ltr' }}>{children(isSwiped)}</View>
+        <View style={{ direction }}>{children(isSwiped)}</View>
       </Swipeable>
     </View>
   );

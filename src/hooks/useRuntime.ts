@@ -22,3 +22,7 @@ export function useAppState<Value>(select: (state: AppState) => Value): Value {
 export function useIsRightToLeft(): boolean {
   return useAppState(selectLanguage) === 'ar';
 }
+
+export function useLayoutDirection(): 'ltr' | 'rtl' {
+  return useIsRightToLeft() ? 'rtl' : 'ltr';
+}

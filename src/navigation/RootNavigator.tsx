@@ -7,7 +7,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, useState } from 'react';
 
 import { useColors } from '../hooks/useColors';
-import { useAppState, useIsRightToLeft, useRuntime } from '../hooks/useRuntime';
+import { useAppState, useLayoutDirection, useRuntime } from '../hooks/useRuntime';
 import { EdgeEditorScreen } from '../screens/editor/EdgeEditorScreen';
 import { PanelEditorScreen } from '../screens/editor/PanelEditorScreen';
 import { ExtrasScreen } from '../screens/extras/ExtrasScreen';
@@ -30,7 +30,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function RootNavigator() {
   const { store } = useRuntime();
   const colors = useColors();
-  const isRightToLeft = useIsRightToLeft();
+  const direction = useLayoutDirection();
   const isOnboarded = useAppState((state) => state.records.appSettings.onboarded);
   const requestedScreen = useAppState((state) => state.requestedScreen);
   const navigationRef = useNavigationContainerRef<StackRoutes>();
@@ -45,7 +45,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer
       ref={navigationRef}
-      direction={isRightToLeft ? 'rtl' : 'ltr'}
+      direction={direction}
       theme={{ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.page } }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
@@ -53,7 +53,7 @@ export function RootNavigator() {
       <Stack.Navigator
         screenOptions={{
           headerShown: false,
-          animation: isRightToLeft ? 'ios_from_left' : 'ios_from_right',
+          animation: direction === 'rtl' ? 'ios_from_left' : 'ios_from_right',
         }}
       >
         {isOnboarded ? (

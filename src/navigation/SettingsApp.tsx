@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DialogHost } from '../components/Dialog';
 import { type TimePicker, TimePickerProvider } from '../components/TimePicker';
 import { ColorsProvider } from '../hooks/useColors';
-import { useAppState, useIsRightToLeft } from '../hooks/useRuntime';
+import { useAppState, useLayoutDirection } from '../hooks/useRuntime';
 import { CrashScreen, ReadFailureScreen } from '../screens/FailureScreens';
 import { PALETTES } from '../theme/colors';
 import { RootNavigator } from './RootNavigator';
@@ -15,7 +15,7 @@ import { RootNavigator } from './RootNavigator';
 /** The root of the Activity. */
 export function SettingsApp({ TimePicker }: { TimePicker: TimePicker }) {
   const colors = PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
-  const direction = useIsRightToLeft() ? 'rtl' : 'ltr';
+  const direction = useLayoutDirection();
   // The screens would show defaults in place of unread records, and invite edits that get lost.
   const hasReadFailure = useAppState((state) => state.unreadableRecords.length > 0);
   return (

@@ -20,8 +20,8 @@ export function useAppearance(): Appearance {
 
 /** True while a looping style should animate. Other styles are spared the render. */
 export function useIsAnimating(): boolean {
+  const { key, bar } = useAppearance();
+  const isLooping = key.cyclePaints !== undefined || bar.cyclePaints !== undefined;
   // Deferred, so that the start of the animation does not delay the number.
-  return useDeferredValue(
-    useAppState((state) => state.isInUse && state.settings.styleId === 'rgb'),
-  );
+  return useDeferredValue(useAppState((state) => isLooping && state.isInUse));
 }

@@ -14,7 +14,7 @@ export function startBrightness(
   popover: PopoverController,
 ): BrightnessController {
   const { device, store } = context;
-  let pendingSaveCount = 0;
+  let isSaving = false;
 
   function writeBrightness(level: number, isAutomatic: boolean): Message | null {
     if (!store.getState().permissions.writeSettings) {
@@ -35,16 +35,16 @@ export function startBrightness(
 
   async function saveCurrentBrightness() {
     const { level, isAutomatic } = device.getBrightness();
-    pendingSaveCount += 1;
+    isSaving = true;
     await store.updateRecord('brightnessRuleState', { savedBrightness: { level, isAutomatic } });
-    pendingSaveCount -= 1;
+    isSaving = false;
     applyRule();
   }
 
   /** As with the volume: store the user's setting, set the rule's level once, then restore. */
   function applyRule() {
     const state = store.getState();
-    if (pendingSaveCount > 0 || state.unreadableRecords.length > 0) return;
+    if (isSaving || state.unreadableRecords.length > 0) return;
     if (!state.permissions.writeSettings) return;
     const { savedBrightness, appliedRuleKey } = state.records.brightnessRuleState;
     const rule = selectForegroundRule(state);

@@ -1,5 +1,5 @@
 import { addLoudTime, getWarningDelayMs, isLoud } from '../domain/hearing';
-import { MINUTE_MS } from '../domain/time';
+import { MINUTE_MS, SECOND_MS } from '../domain/time';
 import { getVolumePct } from '../domain/volumeLevels';
 import { selectBoostPct } from '../store/selectors';
 import type { AppState } from '../store/state';
@@ -52,7 +52,8 @@ export function startHearing(context: RuntimeContext, scheduler: Scheduler): voi
     if (isLoudNow) checkpointTimer.start(CHECKPOINT_INTERVAL_MS, updateCounter);
     else checkpointTimer.cancel();
     // Whole seconds keep the alarm from being set again for a rounding difference.
-    const warningAt = Math.ceil((clock.now + getWarningDelayMs(settings, clock)) / 1000) * 1000;
+    const warningAt =
+      Math.ceil((clock.now + getWarningDelayMs(settings, clock)) / SECOND_MS) * SECOND_MS;
     scheduler.setDeadline('hearingWarning', isLoudNow ? warningAt : null);
     if (settings !== state.records.hearingSettings) {
       void store.updateRecord('hearingSettings', settings);

@@ -31,17 +31,24 @@ function startRevocationNotice({ device, store, i18n, watch }: RuntimeContext) {
 
 /** Keeps the notifications that mirror a state in the shade for as long as that state lasts. */
 export function startNotifications(context: RuntimeContext): void {
-  const { device, store, i18n, watch } = context;
+  const { device, i18n, watch } = context;
 
-  function mirrorState(
+  /** `select` returns a falsy value while the state is inactive. */
+  function mirrorState<Value>(
     id: NotificationId,
-    selectIsActive: (state: AppState) => boolean,
-    createContent: (state: AppState) => Content,
+    select: (state: AppState) => Value | false | null,
+    createContent: (value: Value) => Content,
   ) {
     watch(
-      (state) => selectIsActive(state) && [selectLanguage(state), state.permissions.notifications],
-      (isActive) => {
-        if (isActive) device.postNotification({ id, ...createContent(store.getState()) });
+      (state) => {
+        const value = select(state);
+        // A new language or a new grant posts the notification again.
+        return value
+          ? { value, language: selectLanguage(state), isAllowed: state.permissions.notifications }
+          : null;
+      },
+      (active) => {
+        if (active) device.postNotification({ id, ...createContent(active.value) });
         else device.cancelNotification(id);
       },
     );
@@ -50,9 +57,9 @@ export function startNotifications(context: RuntimeContext): void {
   startRevocationNotice(context);
   mirrorState(
     'override',
-    (state) => state.isOverridePending,
-    ({ volumeRule }) => ({
-      title: formatMessage({ name: '', pct: 0, ...volumeRule, kind: 'ruleBound' }, i18n.t),
+    (state) => state.isOverridePending && state.volumeRule,
+    ({ name, pct }) => ({
+      title: formatMessage({ kind: 'ruleBound', name, pct }, i18n.t),
       body: i18n.t('notifications.overrideBody'),
       isAlert: false,
       actionLabel: i18n.t('messages.override'),

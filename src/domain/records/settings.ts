@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { MINUTE_MS } from '../time';
 import { createIntegerSchema, createRecordSchema, nullableTimeSchema } from './schemaHelpers';
 
 export const appSettingsSchema = createRecordSchema({
@@ -19,7 +20,7 @@ export const HEARING_RANGES = {
   maxVolumePct: { min: 15, max: 100 },
 };
 
-export const PIN_LOCKOUT_MS = 5 * 60 * 1000;
+export const PIN_LOCKOUT_MS = 5 * MINUTE_MS;
 
 export const hearingSettingsSchema = createRecordSchema({
   thresholdPct: createIntegerSchema({ min: 1, max: 100 }).catch(80),

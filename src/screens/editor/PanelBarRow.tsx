@@ -6,7 +6,7 @@ import { Icon } from '../../components/Icon';
 import { SwitchRow } from '../../components/ListRow';
 import type { PanelBar, PanelBarId } from '../../domain/records';
 import { useColors } from '../../hooks/useColors';
-import { useIsRightToLeft } from '../../hooks/useRuntime';
+import { useLayoutDirection } from '../../hooks/useRuntime';
 import { BAR_ICONS } from '../../overlay/icons';
 import { useIsBarLocked } from '../../overlay/PanelBarFace';
 import type { ColorName } from '../../theme/colors';
@@ -31,7 +31,7 @@ export function PanelBarRow({ bar, onVisibleChange, onMove }: PanelBarRowProps) 
   const { t } = useTranslation();
   const colors = useColors();
   const name = t(`bars.${bar.id}`);
-  const direction = useIsRightToLeft() ? 'rtl' : 'ltr';
+  const direction = useLayoutDirection();
   return (
     <View
       style={[

@@ -9,6 +9,7 @@ import { useAsyncResult } from '../../hooks/useAsyncResult';
 import { useAppState, useRuntime } from '../../hooks/useRuntime';
 import type { BillingOutcome } from '../../runtime/entitlement';
 import type { RewardOutcome } from '../../services/ads';
+import { selectIsPremium } from '../../store/selectors';
 import { PlanPicker } from './PlanPicker';
 
 type Outcome = BillingOutcome | RewardOutcome;
@@ -17,7 +18,7 @@ type Outcome = BillingOutcome | RewardOutcome;
 export function Offer({ onUnlocked }: { onUnlocked(): void }) {
   const { t } = useTranslation();
   const { entitlement, advertising, ads } = useRuntime();
-  const isFree = useAppState((state) => state.tier.kind === 'free');
+  const isPremium = useAppState(selectIsPremium);
   const isPurchasing = useAppState((state) => state.isPurchasing);
   const { result: plans, reload } = useAsyncResult(entitlement.loadPlans);
   const [pendingRequest, setPendingRequest] = useState<'purchase' | 'ad' | 'restore' | null>(null);
@@ -57,7 +58,7 @@ export function Offer({ onUnlocked }: { onUnlocked(): void }) {
     <View style={styles.offer}>
       {failure && failure !== plans && <Banner text={t(`paywall.outcomes.${failure}`)} />}
       {renderPlans()}
-      {ads.isAvailable && isFree && (
+      {ads.isAvailable && !isPremium && (
         <Button
           label={t('paywall.watchAd')}
           variant="secondary"

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type Animated from 'react-native-reanimated';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -9,7 +9,6 @@ import { HeaderButton } from '../../components/HeaderButton';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { TextField } from '../../components/TextField';
 import { isSameJson, upsertItem } from '../../domain/collections';
 import type { Schedule } from '../../domain/records';
@@ -20,6 +19,7 @@ import { useFormExit } from '../../navigation/useFormExit';
 import { playHaptic } from '../../services/haptics';
 import { SPACING } from '../../theme/metrics';
 import { PercentSliderRow } from '../common/PercentSliderRow';
+import { SegmentedRow } from './SegmentedRow';
 import { TriggerFields } from './TriggerFields';
 import { useDeleteSchedule } from './useDeleteSchedule';
 
@@ -84,14 +84,12 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>) {
           schedule.action === 'restore' ? 'scheduleForm.restoreFooter' : 'scheduleForm.mediaFooter',
         )}
       >
-        <View style={styles.segments}>
-          <SegmentedControl
-            label={t('scheduleForm.action')}
-            options={ACTIONS.map((value) => ({ value, label: t(`scheduleForm.actions.${value}`) }))}
-            value={schedule.action}
-            onChange={(action) => editSchedule({ action })}
-          />
-        </View>
+        <SegmentedRow
+          label={t('scheduleForm.action')}
+          options={ACTIONS.map((value) => ({ value, label: t(`scheduleForm.actions.${value}`) }))}
+          value={schedule.action}
+          onChange={(action) => editSchedule({ action })}
+        />
         {schedule.action === 'setVolume' && (
           <PercentSliderRow
             label={t('scheduleForm.volume')}
@@ -116,5 +114,4 @@ export function ScheduleFormScreen({ route }: ScreenProps<'ScheduleForm'>) {
 
 const styles = StyleSheet.create({
   name: { paddingHorizontal: SPACING.md },
-  segments: { paddingHorizontal: 10, paddingVertical: SPACING.xs },
 });

@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { ListGroup } from '../../components/ListGroup';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import type { Schedule } from '../../domain/records';
 import { isOvernight, type ScheduleErrors } from '../../domain/schedules';
-import { SPACING } from '../../theme/metrics';
+import { SegmentedRow } from './SegmentedRow';
 import { TimeRow } from './TimeRow';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -28,17 +26,15 @@ export function TriggerFields({ schedule, errors, onEdit }: TriggerFieldsProps) 
         footer={isTimed ? timeFooter : t('scheduleForm.headphonesFooter')}
         error={errors.time && t(`scheduleForm.errors.${errors.time}`)}
       >
-        <View style={styles.segments}>
-          <SegmentedControl
-            label={t('scheduleForm.trigger')}
-            options={TRIGGERS.map((value) => ({
-              value,
-              label: t(`scheduleForm.triggers.${value}`),
-            }))}
-            value={schedule.trigger}
-            onChange={(trigger) => onEdit({ trigger })}
-          />
-        </View>
+        <SegmentedRow
+          label={t('scheduleForm.trigger')}
+          options={TRIGGERS.map((value) => ({
+            value,
+            label: t(`scheduleForm.triggers.${value}`),
+          }))}
+          value={schedule.trigger}
+          onChange={(trigger) => onEdit({ trigger })}
+        />
         {isTimed && (
           <TimeRow
             label={t('scheduleForm.start')}
@@ -65,7 +61,3 @@ export function TriggerFields({ schedule, errors, onEdit }: TriggerFieldsProps) 
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  segments: { paddingHorizontal: 10, paddingVertical: SPACING.xs },
-});
